@@ -1,0 +1,1 @@
+"""Users, sign-in codes, sessions and socket authentication."""

@@ -1,0 +1,1 @@
+"""Threads between one seeker and one company."""

@@ -1,0 +1,1 @@
+"""Companies, positions, exhibits, logos and bookmarks."""

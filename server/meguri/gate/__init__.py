@@ -1,0 +1,1 @@
+"""Check-in, exit, gift card handover and the desk's reports."""

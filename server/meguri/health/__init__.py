@@ -1,0 +1,1 @@
+"""Dependency state for load balancers and the app's reachability probe."""

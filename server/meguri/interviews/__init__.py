@@ -1,0 +1,1 @@
+"""Booth codes and the interviews recorded by scanning them."""

@@ -1,0 +1,109 @@
+"""Interview codes: `<exhibit id>.<secret>`, each valid on the day it was issued."""
+
+import hmac
+import re
+from uuid import UUID
+
+from sqlalchemy import bindparam, func, select, update
+from sqlalchemy.orm import joinedload
+
+from meguri.auth.live_events import list_company_rooms, publish_event
+from meguri.clock import get_japan_date, get_now, get_today
+from meguri.companies.models import Exhibit
+from meguri.companies.operations import is_announced, list_company_exhibits
+from meguri.database import db
+from meguri.errors import ApiError, ErrorCode, require_row
+from meguri.interviews.models import Interview
+
+CODE_PATTERN = re.compile(r"([0-9a-f]{32})\.[0-9a-f]{32}")
+
+EXHIBIT_BY_ID = (
+    select(Exhibit)
+    .options(
+        joinedload(Exhibit.fair, innerjoin=True),
+        joinedload(Exhibit.company, innerjoin=True),
+    )
+    .where(Exhibit.id == bindparam("exhibit_id"))
+)
+
+
+def is_code_stale(exhibit: Exhibit) -> bool:
+    return get_japan_date(exhibit.code_rotated_at) != get_today()
+
+
+def get_exhibit_by_code(scanned_text: str) -> Exhibit:
+    code = scanned_text.strip().lower()
+    match = CODE_PATTERN.fullmatch(code)
+    exhibit = match and db.session.scalar(EXHIBIT_BY_ID, {"exhibit_id": UUID(match[1])})
+    if not exhibit:
+        raise ApiError(ErrorCode.INVALID_CODE, "The code names no exhibit.")
+    if (
+        not exhibit.fair.is_held_today
+        or is_code_stale(exhibit)
+        or not hmac.compare_digest(exhibit.interview_code.encode(), code.encode())
+    ):
+        raise ApiError(ErrorCode.CODE_EXPIRED, "The code is not the current one.")
+    return exhibit
+
+
+def rotate_code(exhibit: Exhibit) -> None:
+    # Matching the old code makes phones that rotate at once agree on one new code.
+    db.session.execute(
+        update(Exhibit)
+        .filter_by(id=exhibit.id, interview_code=exhibit.interview_code)
+        .values(
+            interview_code=func.generate_interview_code(Exhibit.id),
+            code_rotated_at=get_now(),
+        )
+    )
+    db.session.refresh(exhibit, ["interview_code", "code_rotated_at"])
+
+
+def present_booth_code(exhibit: Exhibit) -> dict[str, object]:
+    interview_count = db.session.scalar(
+        select(func.count(Interview.user_id.distinct())).where(
+            Interview.fair_id == exhibit.fair_id,
+            Interview.company_id == exhibit.company_id,
+        )
+    )
+    return {
+        "exhibit_id": exhibit.id,
+        "fair_id": exhibit.fair_id,
+        "fair": exhibit.fair,
+        "booth_no": exhibit.booth_no,
+        "code": exhibit.interview_code,
+        "valid_on": get_japan_date(exhibit.code_rotated_at),
+        "interview_count": interview_count,
+    }
+
+
+def list_booth_codes(company_id: UUID) -> dict[str, object]:
+    exhibits = list_company_exhibits(company_id)
+    live_exhibits = [exhibit for exhibit in exhibits if exhibit.fair.is_held_today]
+    for exhibit in filter(is_code_stale, live_exhibits):
+        rotate_code(exhibit)
+    later_fairs = (
+        exhibit.fair
+        for exhibit in exhibits
+        if is_announced(exhibit) and not exhibit.fair.is_held_today
+    )
+    return {
+        "booth_codes": [present_booth_code(exhibit) for exhibit in live_exhibits],
+        "next_fair": next(later_fairs, None),
+    }
+
+
+def replace_booth_code(company_id: UUID, exhibit_id: UUID) -> dict[str, object]:
+    live_exhibits = {
+        exhibit.id: exhibit
+        for exhibit in list_company_exhibits(company_id)
+        if exhibit.fair.is_held_today
+    }
+    exhibit = require_row(live_exhibits.get(exhibit_id), "exhibit today")
+    rotate_code(exhibit)
+    publish_event(
+        "booth-code:update",
+        {"exhibitId": str(exhibit.id)},
+        list_company_rooms(company_id),
+    )
+    return present_booth_code(exhibit)

@@ -1,0 +1,1 @@
+"""The notice outbox and its delivery by push and e-mail."""

@@ -1,0 +1,1 @@
+"""Seeker profiles and the snapshots shared with companies."""

@@ -1,0 +1,1 @@
+"""Reservations, which the app presents as tickets."""
