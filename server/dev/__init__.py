@@ -1,0 +1,1 @@
+"""Development entries, stand-ins and seed data. Production imports none of it."""

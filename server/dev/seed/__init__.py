@@ -1,0 +1,1 @@
+"""Sample data. Every company and person in it is invented."""
