@@ -63,7 +63,9 @@ def get_hours(sample: dict[str, Any]) -> tuple[time, time]:
         delay_hours = max(current_hour + 2 - open_hour, 0)
         open_hour, close_hour = open_hour + delay_hours, close_hour + delay_hours
     open_at = build_time(open_hour)
-    return open_at, time.max if open_at == LAST_MINUTE else build_time(close_hour)
+    return open_at, time(23, 59, 59) if open_at == LAST_MINUTE else build_time(
+        close_hour
+    )
 
 
 def seed_seminars(fair: Fair, samples: list[dict[str, Any]]) -> None:
