@@ -128,8 +128,8 @@ BEGIN
   RETURN company;
 END $$;
 
--- Reads the temporary table exhibitor_sheet, whose first filled row is the header.
--- Returns the number of exhibitors imported.
+-- Reads the temporary table exhibitor_sheet, skipping blank rows, and title rows of
+-- one or two cells above the header. Returns the number of exhibitors imported.
 CREATE FUNCTION import_exhibitors(target_fair_id uuid) RETURNS integer
 LANGUAGE plpgsql AS $$
 DECLARE
@@ -165,7 +165,7 @@ BEGIN
         imported_ids := imported_ids || company.id;
       ELSIF fold_cell(array_to_string(sheet_row.cells, ',')) = expected_header THEN
         has_header := true;
-      ELSE
+      ELSIF cardinality(array_remove(sheet_row.cells, NULL)) > 2 THEN
         RAISE 'The header must be "%". If it is, check ENCODING.', expected_header;
       END IF;
     EXCEPTION WHEN OTHERS THEN
@@ -177,7 +177,7 @@ BEGIN
   END LOOP;
 
   IF cardinality(imported_ids) = 0 THEN
-    RAISE 'The sheet has no exhibitor rows.';
+    RAISE 'The sheet has no exhibitor rows below a header "%".', expected_header;
   END IF;
   RETURN cardinality(imported_ids);
 END $$;
