@@ -1,0 +1,2 @@
+export { default as ScannerFrame } from './ScannerFrame';
+export { default as Viewfinder } from './Viewfinder';

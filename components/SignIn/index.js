@@ -1,0 +1,2 @@
+export { default as CodeStep } from './CodeStep';
+export { default as EmailStep } from './EmailStep';

@@ -1,0 +1,6 @@
+import createCallRecorder from './createCallRecorder';
+
+export default {
+  requestPermission: createCallRecorder('requestNotificationPermission'),
+  dismissAll: createCallRecorder('dismissAll'),
+};

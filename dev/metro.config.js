@@ -1,0 +1,15 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const appRoot = path.dirname(__dirname);
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [appRoot];
+config.resolver.assetExts.push('wasm');
+
+module.exports = withNativeWind(config, {
+  input: path.join(appRoot, 'global.css'),
+  configPath: path.join(appRoot, 'tailwind.config.js'),
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});

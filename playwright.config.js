@@ -1,0 +1,29 @@
+const { execSync } = require('node:child_process');
+const { defineConfig } = require('@playwright/test');
+
+// An empty path makes Playwright use the browser that it installed itself.
+const executablePath =
+  process.env.CHROMIUM_PATH ??
+  execSync('command -v chromium chromium-browser google-chrome || true', {
+    shell: 'bash',
+    encoding: 'utf8',
+  }).split('\n')[0];
+
+module.exports = defineConfig({
+  timeout: 90000,
+  expect: { timeout: 15000 },
+  workers: '50%',
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: {
+    actionTimeout: 15000,
+    launchOptions: {
+      executablePath: executablePath || undefined,
+      args: ['--disable-gpu', '--disable-quic'],
+    },
+  },
+  projects: [
+    { name: 'e2e', testDir: 'e2e', testIgnore: 'gallery/**' },
+    { name: 'gallery', testDir: 'e2e/gallery', timeout: 300000 },
+  ],
+});

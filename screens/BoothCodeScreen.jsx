@@ -1,0 +1,5 @@
+import { Screen, TabHeader } from '../components/common';
+
+export default function BoothCodeScreen() {
+  return <Screen header={<TabHeader title="BoothCode" />} />;
+}

@@ -1,0 +1,5 @@
+import { Screen, TabHeader } from '../components/common';
+
+export default function FairDetailScreen() {
+  return <Screen header={<TabHeader title="FairDetail" />} />;
+}

@@ -1,0 +1,33 @@
+import { httpClient } from './httpClient';
+
+/** @typedef {import('./apiTypes').components['schemas']} Schemas */
+
+/** @param {Schemas['SignInCodeRequest']} fields */
+export const requestSignInCode = fields =>
+  httpClient.post('/auth/request-code', fields);
+
+/**
+ * @param {Schemas['VerifyRequest']} fields
+ * @returns {Promise<Schemas['SessionResponse']>}
+ */
+export const verifySignInCode = fields =>
+  httpClient.post('/auth/verify', fields);
+
+export const revokeSession = () => httpClient.post('/auth/sign-out');
+
+/** @returns {Promise<Schemas['AccountResponse']>} */
+export const fetchAccount = () => httpClient.get('/me');
+
+/**
+ * @param {Schemas['AccountRequest']} changes
+ * @returns {Promise<Schemas['AccountResponse']>}
+ */
+export const updateAccount = changes => httpClient.patch('/me', changes);
+
+export const deleteAccount = () => httpClient.delete('/me');
+
+/**
+ * @param {Schemas['ProfileRequest']} profile
+ * @returns {Promise<Schemas['ProfileResponse']>}
+ */
+export const saveProfile = profile => httpClient.put('/profile', profile);

@@ -1,0 +1,6 @@
+import { httpClient } from './httpClient';
+
+/** @typedef {import('./apiTypes').components['schemas']} Schemas */
+
+/** @returns {Promise<Schemas['UnreadResponse']>} */
+export const fetchUnread = () => httpClient.get('/threads/unread');

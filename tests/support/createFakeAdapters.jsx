@@ -1,0 +1,42 @@
+import { View } from 'react-native';
+import createFakeFiles from './createFakeFiles';
+import createFakeNotifications from './createFakeNotifications';
+
+// Tests scan with fireEvent(queryCamera(), 'barcodeScanned', { data }).
+function FakeCameraView(props) {
+  return <View testID="camera" {...props} />;
+}
+
+export default function createFakeAdapters({ token, cameraStatus }) {
+  let storedToken = token;
+  const getPermission = async () => ({
+    status: cameraStatus,
+    granted: cameraStatus === 'granted',
+  });
+  return {
+    tokenStorage: {
+      readToken: async () => storedToken,
+      writeToken: async newToken => {
+        storedToken = newToken;
+      },
+      deleteToken: async () => {
+        storedToken = null;
+      },
+    },
+    camera: {
+      View: FakeCameraView,
+      getPermission: jest.fn(getPermission),
+      requestPermission: jest.fn(getPermission),
+    },
+    display: {
+      raiseBrightness: jest.fn(),
+      restoreBrightness: jest.fn(),
+      preventSleep: jest.fn(),
+      allowSleep: jest.fn(),
+    },
+    haptics: { playFeedback: jest.fn() },
+    systemSettings: { openSettings: jest.fn() },
+    files: createFakeFiles(),
+    notifications: createFakeNotifications(),
+  };
+}
