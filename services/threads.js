@@ -4,3 +4,7 @@ import { httpClient } from './httpClient';
 
 /** @returns {Promise<Schemas['UnreadResponse']>} */
 export const fetchUnread = () => httpClient.get('/threads/unread');
+
+/** @returns {Promise<Schemas['ThreadListResponse']>} */
+export const fetchThreads = cursor =>
+  httpClient.get('/threads', { params: { cursor } });

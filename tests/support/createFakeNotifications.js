@@ -1,3 +1,11 @@
 export default function createFakeNotifications() {
-  return { requestPermission: jest.fn(), dismissAll: jest.fn() };
+  let permission = { status: 'undetermined', granted: false };
+  return {
+    getPermission: jest.fn(async () => permission),
+    requestPermission: jest.fn(async () => {
+      permission = { status: 'granted', granted: true };
+      return permission;
+    }),
+    dismissAll: jest.fn(),
+  };
 }
