@@ -31,6 +31,7 @@ from meguri.fairs.routes import blueprint as fairs_blueprint
 from meguri.gate.routes import blueprint as gate_blueprint
 from meguri.health.routes import blueprint as health_blueprint
 from meguri.interviews.routes import blueprint as interviews_blueprint
+from meguri.json_provider import DepthCheckedJsonProvider
 from meguri.notices.push import PushGateway
 from meguri.notices.routes import blueprint as notices_blueprint
 from meguri.openapi import init_openapi
@@ -73,9 +74,16 @@ def build_config(settings: Settings) -> dict[str, object]:
             "max_overflow": 0,
             "pool_timeout": 10,
             "hide_parameters": True,
-            "connect_args": {"connect_timeout": 5, "client_encoding": "utf8"},
+            "connect_args": {
+                "connect_timeout": 5,
+                "client_encoding": "utf8",
+                # A timestamp then serializes the same before and after it is stored.
+                "options": "-c timezone=UTC",
+            },
         },
         "JWT_SECRET_KEY": settings.jwt_secret_key,
+        # Instances' clocks differ, and a token issued "in the future" is refused.
+        "JWT_DECODE_LEEWAY": 60,
         "MAIL_SERVER": settings.mail_server,
         "MAIL_PORT": settings.mail_port,
         "MAIL_USE_TLS": settings.mail_use_tls,
@@ -136,6 +144,7 @@ def create_app(
         static_folder=None,  # type: ignore[arg-type]
         docs_path=None,
     )
+    app.json = DepthCheckedJsonProvider(app)
     app.config.update(build_config(settings))
     app.extensions["settings"] = settings
     app.extensions["push_gateway"] = push_gateway

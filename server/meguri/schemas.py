@@ -14,7 +14,7 @@ from meguri.errors import FieldErrorCode
 UNSTORABLE_CHARACTER = re.compile("[\x00\ud800-\udfff]")
 MAX_POSTGRES_INTEGER = 2**31 - 1
 
-FIELD_CODE_BY_PYDANTIC_TYPE = {
+FIELD_CODE_BY_PYDANTIC_TYPE = {code.value: code for code in FieldErrorCode} | {
     "missing": FieldErrorCode.REQUIRED,
     "string_too_short": FieldErrorCode.REQUIRED,
     "string_too_long": FieldErrorCode.TOO_LONG,
@@ -22,7 +22,7 @@ FIELD_CODE_BY_PYDANTIC_TYPE = {
     "too_long": FieldErrorCode.TOO_MANY,
     "greater_than_equal": FieldErrorCode.OUT_OF_RANGE,
     "less_than_equal": FieldErrorCode.OUT_OF_RANGE,
-} | {code.value: code for code in FieldErrorCode}
+}
 
 
 class Schema(BaseModel):

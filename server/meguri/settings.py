@@ -25,8 +25,12 @@ class Settings(BaseSettings):
     trusted_proxy_count: int = Field(default=0, ge=0)
 
 
+class SettingsError(Exception):
+    """Not a SystemExit, after which gunicorn would restart its worker forever."""
+
+
 def load_settings() -> Settings:
-    """Read the environment, or exit with the name of each unusable variable."""
+    """Read the environment, or raise with the name of each unusable variable."""
     try:
         return Settings()
     except ValidationError as error:
@@ -34,7 +38,7 @@ def load_settings() -> Settings:
             f"{str(detail['loc'][0]).upper()}: {detail['msg']}"
             for detail in error.errors()
         ]
-        raise SystemExit(f"Invalid environment. {'; '.join(problems)}") from None
+        raise SettingsError(f"Invalid environment. {'; '.join(problems)}") from None
 
 
 def get_settings() -> Settings:

@@ -27,6 +27,8 @@ def init_task_queue(app: Flask, settings: Settings) -> None:
     celery = Celery("meguri", broker=settings.redis_url, task_cls=AppContextTask)
     celery.conf.update(
         task_ignore_result=True,
+        # Celery's own formatter prints exception messages, which can quote user data.
+        worker_hijack_root_logger=False,
         task_publish_retry=False,
         broker_connection_retry_on_startup=True,
         broker_connection_max_retries=None,

@@ -8,7 +8,7 @@ from sqlalchemy import func, select
 
 from meguri.auth.models import SignInCode, SignInFailure
 from meguri.clock import get_now
-from meguri.database import db
+from meguri.database import acquire_advisory_lock, db
 from meguri.errors import ApiError, ErrorCode
 from meguri.mail import send_mail
 from meguri.settings import get_settings
@@ -32,9 +32,7 @@ def compute_digest(value: str) -> str:
 
 def lock_address(email_digest: str) -> None:
     """Serialize an address's requests, so that parallel guesses are all counted."""
-    db.session.execute(
-        select(func.pg_advisory_xact_lock(func.hashtextextended(email_digest, 0)))
-    )
+    acquire_advisory_lock(f"address:{email_digest}")
 
 
 def count_recent_rows(

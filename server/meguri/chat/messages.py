@@ -7,6 +7,7 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import joinedload
 from sqlalchemy.orm.attributes import set_committed_value
 
+from meguri.auth.operations import lock_active_user
 from meguri.auth.sessions import Actor
 from meguri.chat.models import Message, Side, Thread
 from meguri.chat.presenters import match_members, publish_thread_update
@@ -59,6 +60,8 @@ def record_unread_message(thread: Thread, message: Message) -> None:
 
 def send_message(actor: Actor, fields: MessageRequest) -> Message:
     """Store the message, or return the one already stored for its `client_id`."""
+    # Deduplication and the rate limit span all of the sender's threads.
+    lock_active_user(actor.user_id)
     thread = lock_thread(actor, fields.thread_id)
     if stored_message := db.session.scalar(
         select(Message).filter_by(sender_id=actor.user_id, client_id=fields.client_id)
@@ -126,6 +129,9 @@ def mark_thread_read(actor: Actor, thread_id: UUID, sequence: int) -> Thread:
         thread.set_read_state(side, read_sequence, unread_count)
         if unread_count == 0:
             thread.set_unread_mail_due(side, None)
-            mark_notices_read(actor.user_id, Notice.thread_id == thread.id)
+            mark_notices_read(
+                Notice.thread_id == thread.id,
+                Notice.user.has(match_members(thread, side)),
+            )
         publish_thread_update(thread)
     return thread

@@ -32,6 +32,13 @@ def build_size_error() -> ApiError:
     )
 
 
+def convert_to_rgba(image: Image.Image) -> Image.Image:
+    # Pillow clips 16-bit grey instead of scaling it, which would leave a white logo.
+    if image.mode == "I;16":
+        image = image.point(lambda level: level / 256)
+    return image.convert("RGBA")
+
+
 def decode_logo(stream: IO[bytes]) -> Image.Image:
     """Return the image upright, resized, as RGBA and without metadata."""
     try:
@@ -39,7 +46,7 @@ def decode_logo(stream: IO[bytes]) -> Image.Image:
         if image.width * image.height > MAX_LOGO_PIXELS:
             raise build_size_error()
         image.draft("RGB", STORED_LOGO_SIZE)
-        logo = ImageOps.exif_transpose(image).convert("RGBA")
+        logo = convert_to_rgba(ImageOps.exif_transpose(image))
     except Image.DecompressionBombError as error:
         raise build_size_error() from error
     except (OSError, ValueError, SyntaxError) as error:

@@ -7,7 +7,12 @@ from meguri.auth.models import Role
 from meguri.blueprints import FeatureBlueprint, get_actor
 from meguri.companies import operations
 from meguri.companies.catalog import get_catalog
-from meguri.companies.logos import MAX_LOGO_BYTES, get_logo_directory, replace_logo
+from meguri.companies.logos import (
+    MAX_LOGO_BYTES,
+    build_size_error,
+    get_logo_directory,
+    replace_logo,
+)
 from meguri.companies.schemas import (
     BookmarkListResponse,
     CompanyDetailResponse,
@@ -19,14 +24,17 @@ from meguri.errors import ErrorCode
 
 SECONDS_PER_YEAR = 365 * 24 * 60 * 60
 MULTIPART_OVERHEAD_BYTES = 64 * 1024
+MAX_UPLOAD_BYTES = MAX_LOGO_BYTES + MULTIPART_OVERHEAD_BYTES
 
 blueprint = FeatureBlueprint("companies", __name__)
 
 
 @blueprint.before_request
-def raise_logo_size_limit() -> None:
+def apply_logo_size_limit() -> None:
     if request.endpoint == "companies.upload_logo":
-        request.max_content_length = MAX_LOGO_BYTES + MULTIPART_OVERHEAD_BYTES
+        request.max_content_length = MAX_UPLOAD_BYTES
+        if (request.content_length or 0) > MAX_UPLOAD_BYTES:
+            raise build_size_error()
 
 
 @blueprint.get("/fairs/<uuid:fair_id>/exhibits")

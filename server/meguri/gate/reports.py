@@ -76,8 +76,11 @@ def list_device_scans(actor: Actor, query: PageQuery) -> Page[GateScan]:
 
 def count_tickets(fair: Fair) -> dict[str, Any]:
     status = Reservation.status
-    has_arrived = status.in_([TicketStatus.CHECKED_IN, TicketStatus.EXITED])
-    is_reserved = (status != TicketStatus.CANCELLED) & ~Reservation.walk_in
+    # Not the status: deleting an account cancels the ticket of a visitor inside.
+    has_arrived = Reservation.checked_in_at.is_not(None)
+    is_reserved = (
+        has_arrived | (status != TicketStatus.CANCELLED)
+    ) & ~Reservation.walk_in
     cards_pending = Reservation.cards_due - Reservation.cards_given
     figures = {
         "reserved_count": func.count().filter(is_reserved),

@@ -2,6 +2,7 @@
 
 import hmac
 import re
+from collections import Counter
 from uuid import UUID
 
 from sqlalchemy import bindparam, func, select, update
@@ -59,13 +60,22 @@ def rotate_code(exhibit: Exhibit) -> None:
     db.session.refresh(exhibit, ["interview_code", "code_rotated_at"])
 
 
-def present_booth_code(exhibit: Exhibit) -> dict[str, object]:
-    interview_count = db.session.scalar(
-        select(func.count(Interview.user_id.distinct())).where(
-            Interview.fair_id == exhibit.fair_id,
-            Interview.company_id == exhibit.company_id,
+def count_interviewees(exhibits: list[Exhibit]) -> Counter[UUID]:
+    """Count the seekers interviewed, by exhibit id."""
+    rows = db.session.execute(
+        select(Exhibit.id, func.count(Interview.user_id.distinct()))
+        .join(
+            Interview,
+            (Interview.fair_id == Exhibit.fair_id)
+            & (Interview.company_id == Exhibit.company_id),
         )
+        .where(Exhibit.id.in_([exhibit.id for exhibit in exhibits]))
+        .group_by(Exhibit.id)
     )
+    return Counter(dict(rows.all()))
+
+
+def present_booth_code(exhibit: Exhibit, interview_count: int) -> dict[str, object]:
     return {
         "exhibit_id": exhibit.id,
         "fair_id": exhibit.fair_id,
@@ -87,8 +97,11 @@ def list_booth_codes(company_id: UUID) -> dict[str, object]:
         for exhibit in exhibits
         if is_announced(exhibit) and not exhibit.fair.is_held_today
     )
+    counts = count_interviewees(live_exhibits)
     return {
-        "booth_codes": [present_booth_code(exhibit) for exhibit in live_exhibits],
+        "booth_codes": [
+            present_booth_code(exhibit, counts[exhibit.id]) for exhibit in live_exhibits
+        ],
         "next_fair": next(later_fairs, None),
     }
 
@@ -106,4 +119,4 @@ def replace_booth_code(company_id: UUID, exhibit_id: UUID) -> dict[str, object]:
         {"exhibitId": str(exhibit.id)},
         list_company_rooms(company_id),
     )
-    return present_booth_code(exhibit)
+    return present_booth_code(exhibit, count_interviewees([exhibit])[exhibit.id])

@@ -6,7 +6,7 @@ from sqlalchemy.orm import aliased, joinedload
 
 from meguri.auth.models import User
 from meguri.clock import get_now
-from meguri.database import db
+from meguri.database import acquire_advisory_lock, db
 from meguri.errors import require_row
 from meguri.notices.models import Notice, NoticeKind
 from meguri.notices.push import get_push_gateway
@@ -90,11 +90,12 @@ def list_notices(user_id: UUID, query: PageQuery) -> Page[Notice]:
     return build_page(notices, query, lambda notice: (notice.created_at, notice.id))
 
 
-def mark_notices_read(user_id: UUID, condition: ColumnElement[bool]) -> None:
+def mark_notices_read(*conditions: ColumnElement[bool]) -> None:
     db.session.execute(
         update(Notice)
-        .where(Notice.user_id == user_id, Notice.read_at.is_(None), condition)
+        .where(Notice.read_at.is_(None), *conditions)
         .values(read_at=get_now())
+        .execution_options(synchronize_session=False)
     )
 
 
@@ -102,10 +103,15 @@ def mark_notices_read_through(user_id: UUID, notice_id: UUID) -> None:
     created_at = db.session.scalar(
         select(Notice.created_at).filter_by(id=notice_id, user_id=user_id)
     )
-    mark_notices_read(user_id, Notice.created_at <= require_row(created_at, "notice"))
+    mark_notices_read(
+        Notice.user_id == user_id,
+        Notice.kind != NoticeKind.UNREAD_THREAD,
+        Notice.created_at <= require_row(created_at, "notice"),
+    )
 
 
 def register_push_token(user_id: UUID, token: str) -> None:
+    acquire_advisory_lock(f"push_token:{token}")
     # A phone belongs to whoever signed in on it last.
     db.session.execute(update(User).filter_by(push_token=token).values(push_token=None))
     db.session.execute(

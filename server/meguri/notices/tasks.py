@@ -11,7 +11,7 @@ from sqlalchemy.orm import InstrumentedAttribute
 from meguri.clock import get_now
 from meguri.database import db
 from meguri.mail import send_mail
-from meguri.notices.models import Notice
+from meguri.notices.models import Notice, NoticeKind
 from meguri.notices.push import get_push_gateway
 from meguri.notices.schemas import NoticeResponse
 from meguri.transaction import commit_transaction
@@ -67,7 +67,8 @@ def push_notice(notice: Notice) -> None:
 
 
 def mail_notice(notice: Notice) -> None:
-    if notice.user.email:
+    is_obsolete = notice.kind is NoticeKind.UNREAD_THREAD and notice.read_at is not None
+    if notice.user.email and not is_obsolete:
         send_mail(notice.user.email, notice.title, notice.body)
 
 
