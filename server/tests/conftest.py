@@ -177,3 +177,16 @@ def checked_in_ticket(seeker, fair):
 @pytest.fixture
 def thread(seeker, company):
     return factories.ThreadFactory(user=seeker.user, company=company)
+
+
+@pytest.fixture
+def callers(client, sign_in, seeker, company_staff, fair_staff):
+    """Every kind of caller that authorization tells apart."""
+    return {
+        "anonymous": client,
+        "other_seeker": sign_in(factories.SeekerFactory()),
+        "other_company_staff": sign_in(factories.CompanyStaffFactory()),
+        "fair_staff": fair_staff,
+        "company_staff": company_staff,
+        "seeker": seeker,
+    }

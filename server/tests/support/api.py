@@ -1,5 +1,7 @@
 """API calls and assertions that several test modules use."""
 
+import re
+from io import BytesIO
 from uuid import uuid4
 
 from meguri.auth.sessions import authenticate_token
@@ -18,7 +20,7 @@ PROFILE = {
 
 def get_body(response):
     assert response.status_code < 300, response.text
-    return response.json
+    return response.get_json(silent=True)
 
 
 def get_json(client, path, **query):
@@ -75,3 +77,23 @@ def send_message(client, thread, text="こんにちは", **fields):
     with client.application.app_context():
         messages.send_message(authenticate_token(client.token), request)
         commit_transaction()
+
+
+def request_code(client, mailbox, email="taro@example.com"):
+    """Request a sign-in code, and read it from the e-mail."""
+    get_body(client.post("/auth/request-code", json={"email": email}))
+    return re.search(r"[0-9]{6}", mailbox.messages[-1].get_content())[0]
+
+
+def verify_code(client, code, email="taro@example.com"):
+    return client.post("/auth/verify", json={"email": email, "code": code})
+
+
+def upload_logo(company_staff, content):
+    files = {"logo": (BytesIO(content), "logo.png", "image/png")}
+    return company_staff.put("/me/company/logo", data=files)
+
+
+def run_task(app, task):
+    with app.app_context():
+        task.run()
