@@ -26,8 +26,10 @@ function goOffline(probe) {
 /** Checks the server now, and again at intervals until it answers. */
 export async function probeServer() {
   try {
-    await axios.get(healthUrl, { timeout: PROBE_TIMEOUT_MS });
-    reportReachable();
+    const { data } = await axios.get(healthUrl, { timeout: PROBE_TIMEOUT_MS });
+    // A Wi-Fi login page also answers 200.
+    if (data.database) reportReachable();
+    else goOffline(probeServer);
   } catch {
     goOffline(probeServer);
   }
