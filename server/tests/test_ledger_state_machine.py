@@ -34,6 +34,8 @@ OPERATIONS = (
     "reserve walk_in cancel check_in interview exit "
     "undo_check_in undo_exit hand_over retry"
 )
+# Random steps alone seldom get as far as an exit, and so to undo and handover.
+INITIAL_MODES = st.sampled_from([["check_in"], ["check_in", "exit"], []])
 SCAN_OFFSETS = st.integers(0, 2)
 
 
@@ -59,11 +61,13 @@ class LedgerMachine(RuleBasedStateMachine):
     def get_recent_scan(self, offset):
         return self.scans[-1 - offset % len(self.scans)]
 
-    @initialize(points=st.integers(1, 1200), walk_in=st.booleans())
-    def start_with_points_and_a_ticket(self, points, walk_in):
+    @initialize(points=st.integers(1, 1200), walk_in=st.booleans(), modes=INITIAL_MODES)
+    def start_with_points_and_a_ticket(self, points, walk_in, modes):
         PointEntryFactory(user=self.seeker.user, points=points)
         self.expected_balance = points
         self.reserve(0, walk_in)
+        for mode in modes:
+            self.scan_ticket(0, mode)
 
     @rule(index=INDEXES, walk_in=st.booleans())
     def reserve(self, index, walk_in):
