@@ -2,6 +2,7 @@
 
 import smtplib
 import ssl
+from email import charset
 
 from flask import current_app
 from flask_mail import Connection, Message
@@ -9,6 +10,9 @@ from flask_mail import Connection, Message
 from meguri.errors import ApiError, ErrorCode
 
 SMTP_TIMEOUT_SECONDS = 10
+
+# Flask-Mail sends bodies unencoded, and SMTP refuses a line over 1,000 bytes.
+charset.add_charset("utf-8", charset.SHORTEST, charset.BASE64, "utf-8")
 
 
 class VerifiedConnection(Connection):
