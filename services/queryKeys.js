@@ -3,6 +3,7 @@ export default {
   account: ['account'],
   fairs: ['fairs'],
   fair: fairId => ['fairs', fairId],
+  exhibitLists: ['exhibits'],
   exhibits: fairId => ['exhibits', fairId],
   reservations: ['reservations'],
   points: ['points'],

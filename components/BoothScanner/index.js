@@ -1,0 +1,2 @@
+export { default as InterviewSheet } from './InterviewSheet';
+export { default as ScanStatus } from './ScanStatus';

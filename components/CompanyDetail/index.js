@@ -1,0 +1,3 @@
+export { default as CompanyOverview } from './CompanyOverview';
+export { default as InterestButton } from './InterestButton';
+export { default as PositionList } from './PositionList';
