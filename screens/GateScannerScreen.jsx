@@ -1,5 +1,11 @@
-import { Screen, TabHeader } from '../components/common';
+import { useTranslation } from 'react-i18next';
+import { GateScanner, StaffFairView } from '../components/Gate';
 
 export default function GateScannerScreen() {
-  return <Screen header={<TabHeader title="GateScanner" />} />;
+  const { t } = useTranslation();
+  return (
+    <StaffFairView title={t('tabs.gate')}>
+      {fair => <GateScanner fair={fair} />}
+    </StaffFairView>
+  );
 }

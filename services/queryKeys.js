@@ -30,4 +30,5 @@ export default {
   ],
   pendingHandovers: fairId => ['gate', 'pendingHandovers', fairId],
   deviceScans: ['gate', 'scans'],
+  gateVisitor: reservationId => ['gateVisitor', reservationId],
 };

@@ -11,7 +11,8 @@ const scannerSettings = { barcodeTypes: ['qr'] };
 
 /**
  * A Screen with the camera behind it, which calls `onScan(text)` once per code
- * unless `isPaused`. The camera is off while another screen is on top.
+ * unless `isPaused`. The camera is off while another screen is on top. A code
+ * that is still in view counts as new when `scanMode` changes.
  *
  * `renderHeader({ dark, torchButton })` also draws the header of the denied and
  * failed states, in which `children` are not shown.
@@ -21,6 +22,7 @@ export default function ScannerFrame({
   deniedText,
   offlineText,
   isPaused,
+  scanMode = '',
   onScan,
   children,
 }) {
@@ -71,7 +73,7 @@ export default function ScannerFrame({
         enableTorch={isTorchOn}
         barcodeScannerSettings={scannerSettings}
         onBarcodeScanned={({ data }) => {
-          if (acceptCode(data, { isPaused })) onScan(data);
+          if (acceptCode(scanMode + data, { isPaused })) onScan(data);
         }}
         onMountError={() => setHasFailed(true)}
       />

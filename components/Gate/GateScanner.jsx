@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSleepPrevention } from '../../hooks/display';
+import useAnnouncement from '../../hooks/useAnnouncement';
+import useGateDesk from '../../hooks/useGateDesk';
+import useIsOnline from '../../hooks/useIsOnline';
+import { hasPendingAttempt, isUnresolved } from '../../utils/scanAttempts';
+import { ScannerFrame, Viewfinder } from '../Scanner';
+import GateHeader from './GateHeader';
+import GatePrompt from './GatePrompt';
+import ScanResults from './ScanResults';
+
+export default function GateScanner({ fair }) {
+  const { t } = useTranslation();
+  const [mode, setMode] = useState('check_in');
+  const desk = useGateDesk(fair.id);
+  const isOnline = useIsOnline();
+  useSleepPrevention();
+  useAnnouncement(!isOnline && t('gate.offlineBanner'));
+
+  const isExit = mode === 'exit';
+  // Check-ins may overlap. Exits go one at a time, since each needs the sheet.
+  const isPaused =
+    !isOnline ||
+    Boolean(desk.handover ?? desk.attemptToUndo) ||
+    (isExit && hasPendingAttempt(desk.attempts));
+  // Offline, the last visitor's green card would pass for the next visitor's.
+  const attempts = isOnline
+    ? desk.attempts
+    : desk.attempts.filter(isUnresolved);
+
+  function changeMode(nextMode) {
+    desk.dismissResolvedAttempts();
+    setMode(nextMode);
+  }
+
+  return (
+    <ScannerFrame
+      renderHeader={headerProps => (
+        <GateHeader
+          fairId={fair.id}
+          mode={mode}
+          onChangeMode={changeMode}
+          {...headerProps}
+        />
+      )}
+      deniedText={t('gate.cameraDenied')}
+      offlineText={t('gate.offlineBanner')}
+      isPaused={isPaused}
+      scanMode={mode}
+      onScan={token => desk.submitScan({ mode, token })}
+    >
+      <Viewfinder accent={isExit} />
+      {attempts.length === 0 && (
+        <GatePrompt state={isOnline ? mode : 'offline'} />
+      )}
+      <ScanResults desk={{ ...desk, attempts }} />
+    </ScannerFrame>
+  );
+}
