@@ -1,3 +1,3 @@
 export default function createFakeFiles() {
-  return {};
+  return { shareCsv: jest.fn(), deleteExports: jest.fn() };
 }
