@@ -7,6 +7,7 @@ import AppText from './AppText';
 /** An AppButton that needs the server. It is disabled offline, with the reason. */
 export default function WriteButton({
   disabledReason,
+  dark,
   className = '',
   ...buttonProps
 }) {
@@ -18,7 +19,11 @@ export default function WriteButton({
     <View className={`gap-1 ${className}`}>
       <AppButton disabled={Boolean(reason)} {...buttonProps} />
       {Boolean(reason) && (
-        <AppText variant="secondary" color="textMuted" className="text-center">
+        <AppText
+          variant="secondary"
+          color={dark ? 'textMutedInverse' : 'textMuted'}
+          className="text-center"
+        >
           {reason}
         </AppText>
       )}
