@@ -1,7 +1,13 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
 import routes from '../navigation/routes';
-import { useAccountQuery } from './account';
+import queryKeys from '../services/queryKeys';
+
+// Reads the cache: a rendered query result can lag behind a save.
+function hasProfile(queryClient) {
+  return Boolean(queryClient.getQueryData(queryKeys.account)?.profile);
+}
 
 /**
  * Returns a function that runs `action` if the seeker has a profile. Otherwise
@@ -10,21 +16,18 @@ import { useAccountQuery } from './account';
 export default function useRequireProfile() {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const { data: account } = useAccountQuery();
+  const queryClient = useQueryClient();
   const pendingAction = useRef(null);
 
-  const resumePendingAction = useEffectEvent(() => {
+  useEffect(() => {
+    if (!isFocused) return;
     const action = pendingAction.current;
     pendingAction.current = null;
-    if (account?.profile) action?.();
-  });
-
-  useEffect(() => {
-    if (isFocused) resumePendingAction();
-  }, [isFocused]);
+    if (hasProfile(queryClient)) action?.();
+  }, [isFocused, queryClient]);
 
   return action => {
-    if (account?.profile) {
+    if (hasProfile(queryClient)) {
       action();
       return;
     }

@@ -11,6 +11,9 @@ import {
   sessionStarted,
 } from './sessionSlice';
 
+/** The key of the mutations that end a session at the user's request. */
+export const END_SESSION_KEY = ['endSession'];
+
 function applyToken(token) {
   setHttpToken(token);
   setSocketToken(token);
@@ -33,7 +36,11 @@ export const endSession = () => async (dispatch, _, adapters) => {
 
 /** Like `endSession`, but keeps unsent messages for the same user's return. */
 export const expireSession = () => async (dispatch, _, adapters) => {
-  dispatch(sessionExpired());
+  // The socket's refusal can arrive before, or instead of, the reply to a sign-out.
+  const isEndRequested = queryClient
+    .getMutationCache()
+    .find({ mutationKey: END_SESSION_KEY });
+  dispatch(isEndRequested ? userDataCleared() : sessionExpired());
   await discardCredentials(adapters);
 };
 

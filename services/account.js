@@ -1,5 +1,7 @@
 import { httpClient } from './httpClient';
 
+const UPLOAD_TIMEOUT_MS = 120000;
+
 /** @typedef {import('./apiTypes').components['schemas']} Schemas */
 
 /** @param {Schemas['SignInCodeRequest']} fields */
@@ -31,3 +33,12 @@ export const deleteAccount = () => httpClient.delete('/me');
  * @returns {Promise<Schemas['ProfileResponse']>}
  */
 export const saveProfile = profile => httpClient.put('/profile', profile);
+
+/** @returns {Promise<Schemas['CompanySummaryResponse']>} */
+export function uploadLogo(file) {
+  const body = new FormData();
+  body.append('logo', file);
+  return httpClient.put('/me/company/logo', body, {
+    timeout: UPLOAD_TIMEOUT_MS,
+  });
+}

@@ -6,10 +6,11 @@ const FOCUSED_INPUT_OFFSET = 130;
 const contentStyle = { flexGrow: 1 };
 
 /** A screen's scrolling body that keeps the focused input above the keyboard. */
-export default function FormContent({ ref, children }) {
+export default function FormContent({ ref, refreshControl, children }) {
   return (
     <KeyboardAwareScrollView
       ref={ref}
+      refreshControl={refreshControl}
       bottomOffset={FOCUSED_INPUT_OFFSET}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={contentStyle}

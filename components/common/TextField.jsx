@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import AppTextInput from './AppTextInput';
 import FieldFrame, { getFieldBoxClassName } from './FieldFrame';
 
@@ -12,6 +13,7 @@ export default function TextField({
   error,
   hint,
   className,
+  trailing,
   onBlur,
   ...inputProps
 }) {
@@ -24,19 +26,22 @@ export default function TextField({
 
   return (
     <FieldFrame {...{ label, required, error, hint, className }}>
-      <AppTextInput
-        aria-label={label}
-        aria-invalid={Boolean(error)}
-        textAlignVertical={multiline ? 'top' : 'center'}
-        className={`${boxClassName} ${multiline ? 'py-3' : ''}`}
-        style={multiline && { minHeight: 128 }}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => {
-          setIsFocused(false);
-          onBlur?.();
-        }}
-        {...inputProps}
-      />
+      <View className="flex-row items-center">
+        <AppTextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          textAlignVertical={multiline ? 'top' : 'center'}
+          className={`min-w-0 flex-1 ${boxClassName} ${multiline ? 'py-3' : ''}`}
+          style={multiline && { minHeight: 128 }}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => {
+            setIsFocused(false);
+            onBlur?.();
+          }}
+          {...inputProps}
+        />
+        {trailing}
+      </View>
     </FieldFrame>
   );
 }

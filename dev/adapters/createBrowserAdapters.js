@@ -2,6 +2,7 @@ import { BarcodeDetector, prepareZXingModule } from 'barcode-detector/ponyfill';
 import { Asset } from 'expo-asset';
 import decoderAsset from 'zxing-wasm/reader/zxing_reader.wasm';
 import browserFiles from './browserFiles';
+import browserImagePicker from './browserImagePicker';
 import browserNotifications from './browserNotifications';
 import createCallRecorder from './createCallRecorder';
 
@@ -32,6 +33,7 @@ export default function createBrowserAdapters() {
     haptics: { playFeedback: createCallRecorder('playFeedback') },
     systemSettings: { openSettings: createCallRecorder('openSettings') },
     files: browserFiles,
+    imagePicker: browserImagePicker,
     notifications: browserNotifications,
   };
 }

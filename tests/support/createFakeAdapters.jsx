@@ -35,6 +35,7 @@ export default function createFakeAdapters({ token, cameraStatus }) {
       allowSleep: jest.fn(),
     },
     haptics: { playFeedback: jest.fn() },
+    imagePicker: { pickImage: jest.fn(async () => null) },
     systemSettings: { openSettings: jest.fn() },
     files: createFakeFiles(),
     notifications: createFakeNotifications(),

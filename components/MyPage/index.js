@@ -1,0 +1,2 @@
+export { default as ProfileCard } from './ProfileCard';
+export { default as ProfilePromptCard } from './ProfilePromptCard';

@@ -1,0 +1,2 @@
+export { default as ProfileEditor } from './ProfileEditor';
+export { default as ProfileForm } from './ProfileForm';
