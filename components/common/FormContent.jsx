@@ -11,6 +11,7 @@ export default function FormContent({ ref, refreshControl, children }) {
     <KeyboardAwareScrollView
       ref={ref}
       refreshControl={refreshControl}
+      refreshControl={refreshControl}
       bottomOffset={FOCUSED_INPUT_OFFSET}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={contentStyle}
