@@ -24,7 +24,7 @@ export default {
   deleteAccount: 'DeleteAccount',
 
   boothCode: 'BoothCode',
-  candidateList: 'CandidateList',
+  candidateList: 'CandidateList', // { group? }
   candidateDetail: 'CandidateDetail', // { threadId }
   staffAccount: 'StaffAccount',
 

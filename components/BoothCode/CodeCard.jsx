@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useAccountQuery } from '../../hooks/account';
+import { useFullBrightness, useSleepPrevention } from '../../hooks/display';
+import { formatDate, joinDetails } from '../../utils/formatting';
+import { AppText, HeaderCard, QrCode } from '../common';
+
+export default function CodeCard({ boothCode }) {
+  const { t } = useTranslation();
+  const { data: account } = useAccountQuery();
+  const { boothNo, code, fair, validOn } = boothCode;
+  useFullBrightness();
+  useSleepPrevention();
+
+  return (
+    <HeaderCard>
+      <View className="gap-0.5 pb-4 pr-20">
+        <AppText variant="cardTitle" color="surface" numberOfLines={2}>
+          {account?.company?.name}
+        </AppText>
+        <AppText color="textMutedInverse" numberOfLines={2}>
+          {joinDetails(t('common.booth', { boothNo }), fair.title)}
+        </AppText>
+      </View>
+      <View className="overflow-hidden rounded-card bg-surface pb-4">
+        <QrCode value={code} label={t('boothCode.qrLabel')} />
+        <AppText variant="secondary" color="textMuted" className="text-center">
+          {t('boothCode.validToday', { date: formatDate(validOn, 'monthDay') })}
+        </AppText>
+      </View>
+    </HeaderCard>
+  );
+}

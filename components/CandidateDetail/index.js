@@ -1,0 +1,2 @@
+export { default as CandidateContent } from './CandidateContent';
+export { default as RemovedCandidate } from './RemovedCandidate';
