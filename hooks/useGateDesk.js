@@ -1,5 +1,6 @@
+import { onlineManager } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { joinDetails } from '../utils/formatting';
 import { describeAttempt } from '../utils/gateTexts';
 import {
@@ -7,9 +8,9 @@ import {
   buildAttemptFromError,
   buildAttemptFromScan,
   findUnresolvedAttempt,
-  isUnresolved,
   needsHandover,
   removeAttempt,
+  removeResolvedAttempts,
   replaceAttempt,
 } from '../utils/scanAttempts';
 import { useScanMutation } from './gate';
@@ -24,20 +25,36 @@ export default function useGateDesk(fairId) {
   const [handovers, setHandovers] = useState([]);
   const [attemptToUndo, setAttemptToUndo] = useState(null);
 
+  // After an outage, the last visitor's result would pass for the next one's.
+  useEffect(
+    () =>
+      onlineManager.subscribe(isOnline => {
+        if (!isOnline) setAttempts(removeResolvedAttempts);
+      }),
+    [],
+  );
+
   function dismissAttempt(attempt) {
     setAttempts(current => removeAttempt(current, attempt));
   }
 
-  function openHandover(attempt) {
-    const scan = attempt.status === 'accepted' ? attempt.visitor : undefined;
+  function openHandover(handover) {
+    setHandovers(current => [...current, handover]);
+  }
+
+  function replaceWithHandover(attempt) {
+    const { status, visitor } = attempt;
     dismissAttempt(attempt);
-    setHandovers(current => [...current, { visitor: attempt.visitor, scan }]);
+    openHandover({
+      visitor,
+      scan: status === 'accepted' ? visitor : undefined,
+    });
   }
 
   function showResult(attempt) {
     const { outcome, title, detail } = describeAttempt(attempt);
     reportOutcome(outcome, joinDetails(title, attempt.visitor?.name, detail));
-    if (needsHandover(attempt)) openHandover(attempt);
+    if (needsHandover(attempt)) replaceWithHandover(attempt);
     else setAttempts(current => replaceAttempt(current, attempt));
   }
 
@@ -70,9 +87,9 @@ export default function useGateDesk(fairId) {
     submitScan,
     retryAttempt: ({ request, visitor }) => submitScan(request, visitor),
     dismissAttempt,
-    dismissResolvedAttempts: () =>
-      setAttempts(current => current.filter(isUnresolved)),
+    dismissResolvedAttempts: () => setAttempts(removeResolvedAttempts),
     openHandover,
+    replaceWithHandover,
     closeHandover: () => setHandovers(current => current.slice(1)),
     setAttemptToUndo,
   };

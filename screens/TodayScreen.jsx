@@ -1,5 +1,12 @@
-import { Screen, TabHeader } from '../components/common';
+import { useTranslation } from 'react-i18next';
+import { StaffFairView } from '../components/Gate';
+import { TodayReport } from '../components/Today';
 
 export default function TodayScreen() {
-  return <Screen header={<TabHeader title="Today" />} />;
+  const { t } = useTranslation();
+  return (
+    <StaffFairView title={t('tabs.today')}>
+      {fair => <TodayReport fair={fair} />}
+    </StaffFairView>
+  );
 }

@@ -1,5 +1,12 @@
-import { Screen, TabHeader } from '../components/common';
+import { useTranslation } from 'react-i18next';
+import { StaffFairView } from '../components/Gate';
+import { VisitorDesk } from '../components/Visitors';
 
 export default function VisitorListScreen() {
-  return <Screen header={<TabHeader title="VisitorList" />} />;
+  const { t } = useTranslation();
+  return (
+    <StaffFairView title={t('tabs.visitors')}>
+      {fair => <VisitorDesk fair={fair} />}
+    </StaffFairView>
+  );
 }

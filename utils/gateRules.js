@@ -19,3 +19,13 @@ export function isScanUndoable(record, now = Date.now()) {
   if (mode === 'check_in') return visitor.status === 'checked_in';
   return ['due', 'noCards'].includes(getHandoverStatus(scanId, visitor));
 }
+
+/**
+ * What staff can do by hand for a visitor.
+ * @returns {'check_in' | 'exit' | 'handover' | null}
+ */
+export function getManualAction(visitor) {
+  if (visitor.status === 'reserved') return 'check_in';
+  if (visitor.status === 'checked_in') return 'exit';
+  return countPendingCards(visitor) > 0 ? 'handover' : null;
+}

@@ -30,7 +30,7 @@ export function buildAttemptFromError({ request, visitor }, error) {
 
 const isPending = ({ status }) => status === 'pending';
 
-export const isUnresolved = attempt =>
+const isUnresolved = attempt =>
   isPending(attempt) || attempt.status === 'unconfirmed';
 
 export function hasPendingAttempt(attempts) {
@@ -54,6 +54,10 @@ export function removeAttempt(attempts, { request }) {
   );
 }
 
+export function removeResolvedAttempts(attempts) {
+  return attempts.filter(isUnresolved);
+}
+
 /**
  * Appends `attempt` in place of the results that staff have had time to read.
  * Results of overlapping scans stay, so that none hides another's refusal.
@@ -61,7 +65,7 @@ export function removeAttempt(attempts, { request }) {
 export function addAttempt(attempts, attempt) {
   const retained = hasPendingAttempt(attempts)
     ? attempts
-    : attempts.filter(isUnresolved);
+    : removeResolvedAttempts(attempts);
   return [...removeAttempt(retained, attempt), attempt];
 }
 

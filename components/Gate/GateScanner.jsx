@@ -4,7 +4,7 @@ import { useSleepPrevention } from '../../hooks/display';
 import useAnnouncement from '../../hooks/useAnnouncement';
 import useGateDesk from '../../hooks/useGateDesk';
 import useIsOnline from '../../hooks/useIsOnline';
-import { hasPendingAttempt, isUnresolved } from '../../utils/scanAttempts';
+import { hasPendingAttempt } from '../../utils/scanAttempts';
 import { ScannerFrame, Viewfinder } from '../Scanner';
 import GateHeader from './GateHeader';
 import GatePrompt from './GatePrompt';
@@ -24,10 +24,6 @@ export default function GateScanner({ fair }) {
     !isOnline ||
     Boolean(desk.handover ?? desk.attemptToUndo) ||
     (isExit && hasPendingAttempt(desk.attempts));
-  // Offline, the last visitor's green card would pass for the next visitor's.
-  const attempts = isOnline
-    ? desk.attempts
-    : desk.attempts.filter(isUnresolved);
 
   function changeMode(nextMode) {
     desk.dismissResolvedAttempts();
@@ -51,10 +47,10 @@ export default function GateScanner({ fair }) {
       onScan={token => desk.submitScan({ mode, token })}
     >
       <Viewfinder accent={isExit} />
-      {attempts.length === 0 && (
+      {desk.attempts.length === 0 && (
         <GatePrompt state={isOnline ? mode : 'offline'} />
       )}
-      <ScanResults desk={{ ...desk, attempts }} />
+      <ScanResults desk={desk} />
     </ScannerFrame>
   );
 }

@@ -92,7 +92,7 @@ export default function ScanResultCard({ attempt, desk }) {
         <AppButton
           icon="gift-outline"
           label={t('handover.open')}
-          onPress={() => desk.openHandover(attempt)}
+          onPress={() => desk.replaceWithHandover(attempt)}
         />
       )}
     </View>

@@ -5,3 +5,4 @@ export { default as ScanResults } from './ScanResults';
 export { default as StaffFairView } from './StaffFairView';
 export { default as UndoScanSheet } from './UndoScanSheet';
 export { default as VisitorName } from './VisitorName';
+export { default as VisitorRow } from './VisitorRow';
