@@ -55,7 +55,7 @@ export default function BasicFields({ registerField }) {
           placeholder={t('profile.birthYearExample')}
           hint={eraYear || t('profile.birthYearHint')}
           inputMode="numeric"
-          autoComplete="birthdate-year"
+          autoComplete="bday-year"
           enterKeyHint="done"
         />
         <ProfileField

@@ -25,7 +25,7 @@ export default function WorkFields({ registerField }) {
         name="currentJob"
         registerField={registerField}
         placeholder={t('profile.currentJobExample')}
-        autoComplete="organization-title"
+        autoComplete="off"
         {...nextKeyProps}
       />
       <ProfileField

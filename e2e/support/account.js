@@ -9,7 +9,7 @@ export async function requestMailedCode(page, scenario, email) {
   await getField(page, 'E-mail address').fill(email);
   await getButton(page, 'Send code').click();
   await expect.poll(listMails).toHaveLength(previousCount + 1);
-  return (await listMails()).at(-1).body.match(/\d{6}/)[0];
+  return (await listMails())[0].body.match(/\d{6}/)[0];
 }
 
 export async function signInByMail(page, scenario, email) {
