@@ -1,7 +1,11 @@
-import useAdapters from './useAdapters';
+import { useCallback } from 'react';
+import { useDispatch } from 'react-redux';
+import { promptForNotifications } from '../redux/notificationThunks';
 
 /** Returns a function to call when a reason for notifications has just arisen. */
 export default function useNotificationPrompt() {
-  const { notifications } = useAdapters();
-  return notifications.requestPermission;
+  const dispatch = useDispatch();
+  return useCallback(() => {
+    dispatch(promptForNotifications());
+  }, [dispatch]);
 }

@@ -5,6 +5,7 @@ const initialState = {
   // Null follows the phone's language.
   language: null,
   isProfileSetupPostponed: false,
+  isNotificationPermissionRequested: false,
   // The fair that staff chose, when several are held on one date.
   staffFairId: null,
 };
@@ -17,6 +18,10 @@ const preferencesSlice = createSlice({
     profileSetupPostponed: state => ({
       ...state,
       isProfileSetupPostponed: true,
+    }),
+    notificationPermissionRequested: state => ({
+      ...state,
+      isNotificationPermissionRequested: true,
     }),
     staffFairChosen: (state, { payload }) => ({
       ...state,
@@ -31,15 +36,22 @@ const preferencesSlice = createSlice({
   selectors: {
     selectLanguage: state => state.language,
     selectIsProfileSetupPostponed: state => state.isProfileSetupPostponed,
+    selectIsNotificationPermissionRequested: state =>
+      state.isNotificationPermissionRequested,
     selectStaffFairId: state => state.staffFairId,
   },
 });
 
-export const { languageChosen, profileSetupPostponed, staffFairChosen } =
-  preferencesSlice.actions;
+export const {
+  languageChosen,
+  notificationPermissionRequested,
+  profileSetupPostponed,
+  staffFairChosen,
+} = preferencesSlice.actions;
 export const {
   selectLanguage,
   selectIsProfileSetupPostponed,
+  selectIsNotificationPermissionRequested,
   selectStaffFairId,
 } = preferencesSlice.selectors;
 export default preferencesSlice;

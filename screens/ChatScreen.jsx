@@ -1,5 +1,7 @@
-import { Screen, TabHeader } from '../components/common';
+import { ChatView } from '../components/Chat';
 
-export default function ChatScreen() {
-  return <Screen header={<TabHeader title="Chat" />} />;
+export default function ChatScreen({ route }) {
+  const { threadId } = route.params;
+  // A tapped notification can replace the thread of the screen that is open.
+  return <ChatView key={threadId} threadId={threadId} />;
 }

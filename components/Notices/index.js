@@ -1,1 +1,2 @@
 export { default as NoticeBell } from './NoticeBell';
+export { default as NoticeRow } from './NoticeRow';

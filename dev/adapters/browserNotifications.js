@@ -1,6 +1,9 @@
 import createCallRecorder from './createCallRecorder';
 
 const PERMISSION_KEY = 'notificationPermission';
+const TAP_EVENT = 'notificationtap';
+
+const pushToken = `browser-${Date.now()}`;
 
 const recordPermissionRequest = createCallRecorder(
   'requestNotificationPermission',
@@ -20,8 +23,26 @@ async function requestPermission() {
   return getPermission();
 }
 
+/**
+ * A tap is a `notificationtap` event whose `detail` is the notification's data.
+ * `globalThis.meguriLaunchNotification` holds the data of one that started the app.
+ */
+function subscribeToTaps(listener) {
+  const handleTap = event => listener(event.detail);
+  const launchData = globalThis.meguriLaunchNotification;
+  delete globalThis.meguriLaunchNotification;
+  if (launchData) listener(launchData);
+  globalThis.addEventListener(TAP_EVENT, handleTap);
+  return () => globalThis.removeEventListener(TAP_EVENT, handleTap);
+}
+
 export default {
   getPermission,
   requestPermission,
+  subscribeToTaps,
+  getPushToken: async () => pushToken,
+  configurePresentation: createCallRecorder('configurePresentation'),
+  presentNotification: createCallRecorder('presentNotification'),
+  dismissNotification: createCallRecorder('dismissNotification'),
   dismissAll: createCallRecorder('dismissAll'),
 };

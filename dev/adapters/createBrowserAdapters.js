@@ -15,9 +15,17 @@ function installLocalDecoder() {
   globalThis.BarcodeDetector = BarcodeDetector;
 }
 
+/** On a phone, a multiline input grows with its text. */
+function installGrowingInputs() {
+  const styleSheet = new CSSStyleSheet();
+  styleSheet.insertRule('textarea { field-sizing: content }');
+  document.adoptedStyleSheets.push(styleSheet);
+}
+
 /** Stand-ins for the device APIs that a browser lacks. */
 export default function createBrowserAdapters() {
   installLocalDecoder();
+  installGrowingInputs();
   return {
     tokenStorage: {
       readToken: async () => localStorage.getItem(TOKEN_KEY),

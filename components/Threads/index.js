@@ -1,0 +1,1 @@
+export { default as ThreadRow } from './ThreadRow';
