@@ -27,7 +27,7 @@ export default function FieldFrame({
   useAnnouncement(error);
   return (
     <View className={`gap-1.5 ${className}`}>
-      <View className="min-h-6 flex-row flex-wrap items-center gap-x-2">
+      <View className="min-h-6 flex-row flex-wrap content-center items-center gap-x-2">
         <AppText variant="secondary" color="textMuted">
           {label}
         </AppText>
