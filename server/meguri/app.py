@@ -19,7 +19,9 @@ from meguri.auth.routes import blueprint as auth_blueprint
 from meguri.candidates.routes import blueprint as candidates_blueprint
 from meguri.chat.events import handle_message_send
 from meguri.chat.routes import blueprint as chat_blueprint
+from meguri.circuit_breaker import REDIS_TIMEOUTS
 from meguri.companies.routes import blueprint as companies_blueprint
+from meguri.connection_pool import FifoQueuePool
 from meguri.database import db
 from meguri.error_responses import (
     handle_exception,
@@ -32,6 +34,7 @@ from meguri.gate.routes import blueprint as gate_blueprint
 from meguri.health.routes import blueprint as health_blueprint
 from meguri.interviews.routes import blueprint as interviews_blueprint
 from meguri.json_provider import DepthCheckedJsonProvider
+from meguri.message_queue import RedisMessageQueue
 from meguri.notices.push import PushGateway
 from meguri.notices.routes import blueprint as notices_blueprint
 from meguri.openapi import init_openapi
@@ -70,6 +73,7 @@ def build_config(settings: Settings) -> dict[str, object]:
             drivername="postgresql+psycopg2"
         ),
         "SQLALCHEMY_ENGINE_OPTIONS": {
+            "poolclass": FifoQueuePool,
             "pool_size": settings.database_pool_size,
             "max_overflow": 0,
             "pool_timeout": 10,
@@ -91,7 +95,7 @@ def build_config(settings: Settings) -> dict[str, object]:
         "MAIL_PASSWORD": settings.mail_password,
         "MAIL_DEFAULT_SENDER": settings.mail_default_sender,
         "RATELIMIT_STORAGE_URI": settings.redis_url,
-        "RATELIMIT_STORAGE_OPTIONS": {"socket_timeout": 1, "socket_connect_timeout": 1},
+        "RATELIMIT_STORAGE_OPTIONS": REDIS_TIMEOUTS,
         "RATELIMIT_KEY_PREFIX": settings.redis_key_prefix,
         "RATELIMIT_IN_MEMORY_FALLBACK_ENABLED": True,
         "COMPRESS_ALGORITHM": "gzip",
@@ -118,9 +122,12 @@ def set_default_cache_policy(response: Response) -> Response:
 
 
 def init_sockets(app: APIFlask, settings: Settings, origins: str | None) -> None:
+    message_queue = RedisMessageQueue(
+        settings.redis_url, f"{settings.redis_key_prefix}:socketio"
+    )
+    app.extensions["message_queue"] = message_queue
     options: dict[str, Any] = {
-        "message_queue": settings.redis_url,
-        "channel": f"{settings.redis_key_prefix}:socketio",
+        "client_manager": message_queue,
         "transports": ["websocket"],
         "cors_allowed_origins": origins,
         "max_http_buffer_size": MAX_JSON_BYTES,

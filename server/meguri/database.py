@@ -6,7 +6,17 @@ from typing import Annotated, Any
 from uuid import UUID, uuid4
 
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import CheckConstraint, DateTime, Enum, MetaData, Text, func, select
+from sqlalchemy import (
+    CheckConstraint,
+    CursorResult,
+    DateTime,
+    Enum,
+    Executable,
+    MetaData,
+    Text,
+    func,
+    select,
+)
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
@@ -50,6 +60,21 @@ class Model(DeclarativeBase):
 
 
 db = SQLAlchemy(metadata=Model.metadata, session_options={"expire_on_commit": False})
+
+
+def execute_core(
+    statement: Executable, **parameters: object
+) -> CursorResult[*tuple[Any, ...]]:
+    """Execute a statement in the session's transaction, without the ORM.
+
+    It neither flushes nor updates the session's objects. Hot paths also build their
+    statements once, at import.
+    """
+    return db.session.connection().execute(statement, parameters)
+
+
+def get_column_values(row: Model) -> dict[str, Any]:
+    return {column.key: getattr(row, column.key) for column in row.__table__.columns}
 
 
 def acquire_advisory_lock(key: str) -> None:

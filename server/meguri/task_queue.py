@@ -3,6 +3,7 @@
 from celery import Celery, Task
 from flask import Flask, current_app
 
+from meguri.circuit_breaker import REDIS_TIMEOUTS
 from meguri.settings import Settings
 
 # Organizers change rows with SQL, so idempotent periodic tasks find the changes.
@@ -34,8 +35,8 @@ def init_task_queue(app: Flask, settings: Settings) -> None:
         broker_connection_max_retries=None,
         broker_transport_options={
             "global_keyprefix": f"{settings.redis_key_prefix}:",
-            "socket_connect_timeout": 1,
             "max_retries": 0,
+            **REDIS_TIMEOUTS,
         },
         imports=sorted({name.rpartition(".")[0] for name in INTERVAL_SECONDS_BY_TASK}),
         beat_schedule={

@@ -5,6 +5,7 @@ Every test starts with empty tables, at `NOW` unless it is marked `real_clock`.
 """
 
 import time
+from contextlib import contextmanager
 from datetime import timedelta
 from uuid import uuid4
 
@@ -15,6 +16,7 @@ from redis import Redis
 
 from meguri.app import create_app
 from meguri.auth.sessions import create_session_token
+from meguri.circuit_breaker import redis_breaker
 from meguri.clock import combine_in_japan, get_now, get_today
 from meguri.database import db
 from meguri.notices.push import SocketPushGateway
@@ -22,7 +24,7 @@ from meguri.settings import Settings
 from tests import factories
 from tests.support import database
 from tests.support.clock import NOW
-from tests.support.network import LOOPBACK, run_smtp_server
+from tests.support.network import LOOPBACK, find_free_port, run_smtp_server
 
 pytest.register_assert_rewrite("tests.support.api")
 
@@ -110,6 +112,23 @@ def wait_past_imminent_midnight():
     remaining = combine_in_japan(get_today() + timedelta(days=1)) - get_now()
     if remaining < timedelta(minutes=1):
         time.sleep(remaining.total_seconds() + 1)
+
+
+@pytest.fixture
+def stop_redis(app):
+    """Return a context manager within which this process cannot publish events."""
+
+    @contextmanager
+    def refuse_connections():
+        message_queue = app.extensions["message_queue"]
+        url = f"redis://{LOOPBACK}:{find_free_port()}"
+        with pytest.MonkeyPatch.context() as patch:
+            patch.setattr(message_queue, "redis", Redis.from_url(url))
+            patch.setattr(redis_breaker, "retry_time", 0)
+            yield
+
+    yield refuse_connections
+    app.extensions["message_queue"].has_unreported_loss = False
 
 
 @pytest.fixture

@@ -62,6 +62,12 @@ def test_repeat_scan_sends_the_current_profile(visitor, company_staff, exhibit):
     assert candidate["profile"]["familyName"] == PROFILE["familyName"]
 
 
+def test_retry_succeeds_after_the_code_was_replaced(visitor, company_staff, exhibit):
+    first = scan_booth(visitor, exhibit, requestId="retry")
+    company_staff.post(f"/booth-codes/{exhibit.id}/replace")
+    assert scan_booth(visitor, exhibit, requestId="retry").json == first.json
+
+
 def test_retried_request_returns_the_first_result(visitor, exhibit):
     first, retry = (scan_booth(visitor, exhibit, requestId="1") for _ in range(2))
     assert get_body(retry) == get_body(first)

@@ -14,8 +14,8 @@ from meguri.database import db
 from meguri.fairs.models import Fair
 from meguri.gate.follow_ups import hand_over_cards
 from meguri.gate.models import ScanMode
-from meguri.gate.scans import record_scan
-from meguri.gate.schemas import ScanRequest
+from meguri.gate.scans import scan_token
+from meguri.gate.schemas import ScanRequest, ScanResponse
 from meguri.interviews.booth_codes import is_code_stale, rotate_code
 from meguri.interviews.operations import record_interview
 from meguri.interviews.schemas import InterviewRequest
@@ -44,9 +44,9 @@ class Visit:
     walk_in: bool = False
 
 
-def scan_ticket(desk: Actor, ticket: Reservation, mode: ScanMode) -> UUID:
+def scan_ticket(desk: Actor, ticket: Reservation, mode: ScanMode) -> ScanResponse:
     fields = ScanRequest(token=str(ticket.ticket_token), mode=mode)
-    return record_scan(desk, ticket, fields).id
+    return ScanResponse.model_validate(scan_token(desk, fields))
 
 
 def scan_booth(visit: Visit, company_id: UUID) -> None:
@@ -76,7 +76,7 @@ def replay_visit(visit: Visit) -> None:
                 scan_booth(visit, company_id)
         if visit.progress >= Progress.EXITED:
             clock.move_to(visit.ends_at)
-            exit_scan_id = scan_ticket(visit.desk, ticket, ScanMode.EXIT)
-            if visit.progress is Progress.HANDED_OVER and ticket.cards_due:
-                hand_over_cards(visit.desk, exit_scan_id)
+            exit_scan = scan_ticket(visit.desk, ticket, ScanMode.EXIT)
+            if visit.progress is Progress.HANDED_OVER and exit_scan.cards_due:
+                hand_over_cards(visit.desk, exit_scan.scan_id)
         db.session.flush()

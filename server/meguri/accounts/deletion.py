@@ -3,17 +3,18 @@
 from uuid import UUID
 
 from sqlalchemy import delete, select, update
+from sqlalchemy.orm import joinedload
+from sqlalchemy.orm.attributes import set_committed_value
 
 from meguri.auth.models import User, UserSession
 from meguri.auth.operations import lock_active_user
 from meguri.auth.sessions import end_sessions
 from meguri.candidates.models import CandidateNote
 from meguri.chat.models import Message, Side, Thread, ThreadReport
-from meguri.chat.presenters import publish_thread_update
-from meguri.chat.threads import publish_candidate_update
+from meguri.chat.threads import publish_thread_and_candidate
 from meguri.clock import get_now
 from meguri.companies.models import Bookmark
-from meguri.database import db
+from meguri.database import db, execute_core
 from meguri.notices.models import Notice
 from meguri.profiles.models import Profile
 from meguri.reservations.models import OPEN_STATUSES, Reservation, TicketStatus
@@ -23,12 +24,15 @@ from meguri.reservations.operations import publish_ticket_update
 def close_threads(user_id: UUID) -> None:
     # The lock keeps out a message that would otherwise land after the erasure.
     threads = db.session.scalars(
-        select(Thread).filter_by(user_id=user_id).with_for_update(key_share=True)
+        select(Thread)
+        .options(joinedload(Thread.company, innerjoin=True))
+        .filter_by(user_id=user_id)
+        .with_for_update(of=Thread, key_share=True)
     ).all()
     thread_ids = [thread.id for thread in threads]
     for model in (Message, CandidateNote, Notice):
-        db.session.execute(delete(model).where(model.thread_id.in_(thread_ids)))
-    db.session.execute(
+        execute_core(delete(model).where(model.thread_id.in_(thread_ids)))
+    execute_core(
         update(ThreadReport)
         .where(ThreadReport.thread_id.in_(thread_ids))
         .values(comment="")
@@ -36,11 +40,11 @@ def close_threads(user_id: UUID) -> None:
     for thread in threads:
         thread.closed_at = get_now()
         thread.interest_snapshot = None
+        set_committed_value(thread, "last_message", None)
         for side in Side:
             thread.set_read_state(side, thread.last_sequence, unread_count=0)
             thread.set_unread_mail_due(side, None)
-        publish_thread_update(thread)
-        publish_candidate_update(thread)
+        publish_thread_and_candidate(thread)
 
 
 def cancel_open_tickets(user_id: UUID) -> None:
@@ -60,7 +64,7 @@ def delete_account(user_id: UUID) -> None:
     close_threads(user_id)
     cancel_open_tickets(user_id)
     for model in (Profile, Bookmark, Notice):
-        db.session.execute(delete(model).filter_by(user_id=user_id))
+        execute_core(delete(model).filter_by(user_id=user_id))
     # Last: changing a unique column upgrades the row lock, which would deadlock
     # with a sender who holds a thread's lock and inserts a row for this user.
     db.session.execute(

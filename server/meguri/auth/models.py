@@ -2,8 +2,17 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, text
+from sqlalchemy import (
+    CheckConstraint,
+    ColumnElement,
+    ForeignKey,
+    Index,
+    Text,
+    func,
+    text,
+)
 from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
 from meguri.database import (
@@ -66,10 +75,15 @@ class User(Model):
     # The row outlives the account, because ledger and audit rows refer to it.
     removed_at: Mapped[datetime | None]
 
-    @property
+    @hybrid_property
     def staff_label(self) -> str:
         """How colleagues see this user. Seekers see `display_name` only."""
         return self.display_name or self.email or ""
+
+    @staff_label.inplace.expression
+    @classmethod
+    def _select_staff_label(cls) -> ColumnElement[str]:
+        return func.coalesce(func.nullif(cls.display_name, ""), cls.email)
 
 
 class UserSession(Model):

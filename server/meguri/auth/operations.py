@@ -1,13 +1,16 @@
+from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import Select, bindparam, func, select, update
 
 from meguri.auth.models import User, UserSession
 from meguri.auth.sessions import Actor, end_sessions
 from meguri.auth.sign_in_codes import consume_sign_in_code
-from meguri.database import db
+from meguri.database import db, execute_core
 from meguri.errors import ApiError, ErrorCode
 from meguri.vocabularies import Language
+
+ValueT = TypeVar("ValueT")
 
 
 def find_user_by_email(email: str) -> User | None:
@@ -34,16 +37,21 @@ def sign_out(actor: Actor) -> None:
     end_sessions(UserSession.id == actor.session_id)
 
 
+def lock_user_rows(statement: Select[ValueT]) -> Select[ValueT]:
+    return statement.with_for_update(of=User, key_share=True)
+
+
+LOCK_USER = lock_user_rows(
+    select(User.removed_at.is_(None)).where(User.id == bindparam("user_id"))
+)
+
+
 def lock_user(user_id: UUID) -> bool:
     """Serialize changes to a user's tickets and points; return whether active.
 
     Take this lock before any other, and read the rows that it guards afterwards.
     """
-    is_active: bool = db.session.execute(
-        select(User.removed_at.is_(None))
-        .where(User.id == user_id)
-        .with_for_update(key_share=True)
-    ).scalar_one()
+    is_active: bool = execute_core(LOCK_USER, user_id=user_id).scalar_one()
     return is_active
 
 

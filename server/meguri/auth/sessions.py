@@ -12,7 +12,7 @@ from sqlalchemy import ColumnElement, bindparam, delete, select
 
 from meguri.auth.models import Role, User, UserSession
 from meguri.clock import get_now
-from meguri.database import db
+from meguri.database import db, execute_core
 from meguri.errors import ApiError, ErrorCode
 from meguri.extensions import socketio
 from meguri.transaction import run_after_commit
@@ -62,7 +62,7 @@ def decode_session_id(token: str) -> UUID:
 
 
 def find_actor(session_id: UUID) -> Actor | None:
-    row = db.session.execute(LIVE_SESSION_BY_ID, {"session_id": session_id}).first()
+    row = execute_core(LIVE_SESSION_BY_ID, session_id=session_id).first()
     return Actor(*row) if row else None
 
 

@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import Row, func, select, true
 from sqlalchemy.orm import joinedload
 
+from meguri.auth.live_events import list_company_rooms
 from meguri.auth.sessions import Actor
 from meguri.candidates.models import CandidateNote, Stage
 from meguri.candidates.schemas import CandidateRequest
@@ -99,5 +100,5 @@ def update_candidate(
     if fields.stage is not None:
         stored.stage = fields.stage
     db.session.add(stored)
-    publish_candidate_update(thread)
+    publish_candidate_update(thread, list_company_rooms(thread.company_id))
     return get_candidate(actor, thread.id)

@@ -66,6 +66,9 @@ def send_message(actor: Actor, fields: MessageRequest) -> Message:
     if stored_message := db.session.scalar(
         select(Message).filter_by(sender_id=actor.user_id, client_id=fields.client_id)
     ):
+        if stored_message.thread_id == thread.id:
+            # The first attempt may have ended between its commit and its events.
+            publish_thread_update(thread, stored_message)
         return stored_message
     check_can_send(actor, thread)
 

@@ -2,7 +2,7 @@
 
 from sqlalchemy import ColumnElement
 
-from meguri.auth.live_events import list_company_rooms, list_user_rooms, publish_event
+from meguri.auth.live_events import list_thread_rooms, publish_event
 from meguri.auth.models import User
 from meguri.chat.models import Message, Side, Thread
 from meguri.chat.schemas import MessageResponse, ThreadResponse
@@ -13,7 +13,7 @@ def present_thread(thread: Thread, side: Side) -> dict[str, object]:
         "id": thread.id,
         "opened_by": thread.opened_by,
         "last_activity_at": thread.last_activity_at,
-        "last_message": thread.last_message,
+        "last_message": thread.last_message if thread.last_sequence else None,
         "last_sequence": thread.last_sequence,
         "unread_count": thread.get_unread_count(side),
         "peer_read_sequence": thread.get_read_sequence(side.opposite),
@@ -53,14 +53,16 @@ def match_members(thread: Thread, side: Side) -> ColumnElement[bool]:
     return User.company_id == thread.company_id
 
 
-def publish_thread_update(thread: Thread, new_message: Message | None = None) -> None:
-    rooms_by_side = {
-        Side.SEEKER: list_user_rooms(thread.user_id),
-        Side.COMPANY: list_company_rooms(thread.company_id),
-    }
+def publish_thread_update(
+    thread: Thread, new_message: Message | None = None
+) -> dict[Side, list[str]]:
+    """Publish each side's view of the thread, and return each side's rooms."""
+    seeker_rooms, company_rooms = list_thread_rooms(thread.user_id, thread.company_id)
+    rooms_by_side = {Side.SEEKER: seeker_rooms, Side.COMPANY: company_rooms}
     for side, rooms in rooms_by_side.items():
         if new_message:
             message = MessageResponse.serialize(present_message(new_message, side))
             publish_event("message:new", message, rooms)
         payload = ThreadResponse.serialize(present_thread_with_company(thread, side))
         publish_event("thread:update", payload, rooms)
+    return rooms_by_side

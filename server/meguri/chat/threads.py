@@ -2,11 +2,11 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, or_, select
+from sqlalchemy import ColumnElement, and_, bindparam, func, or_, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import joinedload
 
-from meguri.auth.live_events import list_company_rooms, publish_event
+from meguri.auth.live_events import publish_event
 from meguri.auth.models import Role
 from meguri.auth.operations import lock_active_user
 from meguri.auth.sessions import Actor
@@ -21,6 +21,21 @@ from meguri.pagination import Page, PageQuery, build_page, limit_to_page
 from meguri.profiles.operations import create_profile_snapshot
 
 MAX_OPEN_REPORTS = 10
+
+INTERVIEW_CHANGES = {"has_interview": True, "last_activity_at": bindparam("now")}
+UPSERT_INTERVIEW_THREAD = select(Thread).from_statement(
+    insert(Thread)
+    .values(
+        user_id=bindparam("seeker_id"),
+        company_id=bindparam("exhibitor_id"),
+        opened_by=ThreadOrigin.INTERVIEW,
+        **INTERVIEW_CHANGES,
+    )
+    .on_conflict_do_update(
+        index_elements=["user_id", "company_id"], set_=INTERVIEW_CHANGES
+    )
+    .returning(Thread)
+)
 
 
 def get_side(actor: Actor) -> Side:
@@ -77,29 +92,19 @@ def count_unread(actor: Actor) -> object:
     ).one()
 
 
-def publish_candidate_update(thread: Thread) -> None:
-    publish_event(
-        "candidate:update",
-        {"threadId": str(thread.id)},
-        list_company_rooms(thread.company_id),
-    )
+def publish_candidate_update(thread: Thread, company_rooms: list[str]) -> None:
+    publish_event("candidate:update", {"threadId": str(thread.id)}, company_rooms)
+
+
+def publish_thread_and_candidate(thread: Thread) -> None:
+    rooms_by_side = publish_thread_update(thread)
+    publish_candidate_update(thread, rooms_by_side[Side.COMPANY])
 
 
 def open_interview_thread(user_id: UUID, company_id: UUID) -> Thread:
-    changes = {"has_interview": True, "last_activity_at": get_now()}
-    thread = db.session.scalars(
-        insert(Thread)
-        .values(
-            user_id=user_id,
-            company_id=company_id,
-            opened_by=ThreadOrigin.INTERVIEW,
-            **changes,
-        )
-        .on_conflict_do_update(index_elements=["user_id", "company_id"], set_=changes)
-        .returning(Thread)
-    ).one()
-    publish_thread_update(thread)
-    publish_candidate_update(thread)
+    parameters = {"seeker_id": user_id, "exhibitor_id": company_id, "now": get_now()}
+    thread: Thread = db.session.scalars(UPSERT_INTERVIEW_THREAD, parameters).one()
+    publish_thread_and_candidate(thread)
     return thread
 
 
@@ -120,8 +125,7 @@ def open_interest_thread(user_id: UUID, company_id: UUID) -> UUID:
     )
     if thread is None:
         return get_thread_id(user_id, company_id)
-    publish_thread_update(thread)
-    publish_candidate_update(thread)
+    publish_thread_and_candidate(thread)
     return thread.id
 
 

@@ -3,7 +3,7 @@ from enum import StrEnum, auto
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, mapped_column
 
 from meguri.database import (
     Counter,
@@ -13,7 +13,6 @@ from meguri.database import (
     PrimaryKey,
     build_enum_check,
 )
-from meguri.reservations.models import Reservation
 
 ACCEPTED = "accepted"
 UNDO_WINDOW = timedelta(minutes=15)
@@ -54,8 +53,6 @@ class GateScan(Model):
     scanned_at: Mapped[CreationTime]
     undone_at: Mapped[datetime | None]
     undone_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
-
-    reservation: Mapped[Reservation | None] = relationship()
 
     @property
     def undo_deadline(self) -> datetime:

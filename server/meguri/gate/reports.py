@@ -1,20 +1,31 @@
 """The desk's read-only lists and figures."""
 
 import re
+from collections.abc import Sequence
 from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
-from sqlalchemy.orm import joinedload
+from sqlalchemy import (
+    ColumnElement,
+    SQLColumnExpression,
+    Text,
+    and_,
+    bindparam,
+    func,
+    null,
+    select,
+)
+from sqlalchemy.dialects.postgresql import ARRAY
 
 from meguri.auth.sessions import Actor
-from meguri.database import db
+from meguri.database import db, execute_core
 from meguri.fairs.models import Fair
 from meguri.fairs.operations import get_fair
 from meguri.gate.models import GateScan
+from meguri.gate.presenters import present_scan_record
 from meguri.gate.schemas import FairPageQuery, VisitorQuery
-from meguri.gate.tickets import TICKETS
+from meguri.gate.tickets import VISITORS, Ticket
 from meguri.interviews.models import Interview
 from meguri.pagination import EPOCH, Page, PageQuery, build_page, limit_to_page
 from meguri.points.models import PointEntry
@@ -23,55 +34,66 @@ from meguri.profiles.models import Profile
 from meguri.reservations.models import Reservation, TicketStatus
 
 ARRIVAL_BUCKET = timedelta(minutes=30)
+TICKET_NUMBER_LENGTH = 6
+
+VISITORS_BY_IDS = VISITORS.where(Reservation.id.in_(bindparam("reservation_ids")))
+
+
+def split_characters(value: SQLColumnExpression[str]) -> ColumnElement[Sequence[str]]:
+    return func.string_to_array(value, null(), type_=ARRAY(Text))
 
 
 def match_visitors(search_text: str) -> ColumnElement[bool]:
     digits = re.sub(r"[\s-]", "", search_text)
     if digits.isdecimal():
-        return Reservation.ticket_number.startswith(digits)
-    return func.strpos(Profile.search_text, func.fold_search_text(search_text)) > 0
+        # A range, because LIKE uses the index in the C collation only.
+        last_number = digits.ljust(TICKET_NUMBER_LENGTH, "9")
+        return Reservation.ticket_number.between(digits, last_number)
+    folded_text = func.fold_search_text(search_text)
+    # The first condition follows from the second, and lets PostgreSQL use an index.
+    return and_(
+        split_characters(Profile.search_text).contains(split_characters(folded_text)),
+        func.strpos(Profile.search_text, folded_text) > 0,
+    )
 
 
 def list_tickets(
     fair_id: UUID, query: PageQuery, *conditions: ColumnElement[bool]
-) -> Page[Reservation]:
-    statement = TICKETS.options(joinedload(Reservation.handover_staff)).where(
-        Reservation.fair_id == fair_id, *conditions
-    )
-    tickets = db.session.scalars(
+) -> Page[Ticket]:
+    statement = VISITORS.where(Reservation.fair_id == fair_id, *conditions)
+    tickets = execute_core(
         limit_to_page(statement, query, Reservation.created_at, Reservation.id)
     ).all()
-    return build_page(tickets, query, lambda ticket: (ticket.created_at, ticket.id))
+    return build_page(tickets, query, lambda row: (row.created_at, row.reservation_id))
 
 
-def search_visitors(query: VisitorQuery) -> Page[Reservation]:
+def search_visitors(query: VisitorQuery) -> Page[Ticket]:
     conditions = [Reservation.status != TicketStatus.CANCELLED]
     if query.query:
         conditions.append(match_visitors(query.query))
     return list_tickets(query.fair_id, query, *conditions)
 
 
-def list_pending_handovers(query: FairPageQuery) -> Page[Reservation]:
+def list_pending_handovers(query: FairPageQuery) -> Page[Ticket]:
     is_pending = Reservation.cards_due > Reservation.cards_given
     return list_tickets(query.fair_id, query, is_pending)
 
 
-def list_device_scans(actor: Actor, query: PageQuery) -> Page[GateScan]:
-    statement = (
-        select(GateScan)
-        .options(
-            joinedload(GateScan.reservation).options(
-                joinedload(Reservation.profile),
-                joinedload(Reservation.fair),
-                joinedload(Reservation.handover_staff),
-            )
-        )
-        .where(GateScan.session_id == actor.session_id)
-    )
+def list_device_scans(actor: Actor, query: PageQuery) -> Page[dict[str, object]]:
+    statement = select(GateScan).where(GateScan.session_id == actor.session_id)
     scans = db.session.scalars(
         limit_to_page(statement, query, GateScan.scanned_at, GateScan.id)
     ).all()
-    return build_page(scans, query, lambda scan: (scan.scanned_at, scan.id))
+    page = build_page(scans, query, lambda scan: (scan.scanned_at, scan.id))
+    tickets = execute_core(
+        VISITORS_BY_IDS, reservation_ids=[scan.reservation_id for scan in page.items]
+    )
+    visitors = {ticket.reservation_id: ticket._asdict() for ticket in tickets}
+    records = [
+        present_scan_record(scan, visitors.get(scan.reservation_id))
+        for scan in page.items
+    ]
+    return Page(records, page.next_cursor)
 
 
 def count_tickets(fair: Fair) -> dict[str, Any]:

@@ -5,7 +5,6 @@ from meguri.blueprints import FeatureBlueprint, get_actor
 from meguri.errors import ErrorCode
 from meguri.fairs.schemas import FairQuery
 from meguri.gate import follow_ups, reports, scans
-from meguri.gate.presenters import present_scan_record, present_visitor
 from meguri.gate.schemas import (
     FairPageQuery,
     ManualScanRequest,
@@ -16,8 +15,8 @@ from meguri.gate.schemas import (
     VisitorListResponse,
     VisitorQuery,
 )
+from meguri.gate.tickets import Ticket
 from meguri.pagination import Page, PageQuery
-from meguri.reservations.models import Reservation
 
 SCAN_ERROR_CODES = (
     ErrorCode.INVALID_TICKET,
@@ -32,8 +31,8 @@ SCAN_ERROR_CODES = (
 blueprint = FeatureBlueprint("gate", __name__, url_prefix="/gate")
 
 
-def present_visitor_page(page: Page[Reservation]) -> dict[str, object]:
-    visitors = [present_visitor(ticket) for ticket in page.items]
+def present_visitor_page(page: Page[Ticket]) -> dict[str, object]:
+    visitors = [ticket._asdict() for ticket in page.items]
     return {"visitors": visitors, "next_cursor": page.next_cursor}
 
 
@@ -79,8 +78,7 @@ def undo_scan(scan_id: UUID) -> object:
 def list_device_scans(query_data: PageQuery) -> object:
     """List the scans of the caller's session, newest first."""
     page = reports.list_device_scans(get_actor(), query_data)
-    records = [present_scan_record(scan) for scan in page.items]
-    return {"scans": records, "next_cursor": page.next_cursor}
+    return {"scans": page.items, "next_cursor": page.next_cursor}
 
 
 @blueprint.get("/visitors")

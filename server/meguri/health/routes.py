@@ -5,6 +5,7 @@ from redis import Redis, RedisError
 from sqlalchemy import select
 
 from meguri.blueprints import FeatureBlueprint
+from meguri.circuit_breaker import REDIS_TIMEOUTS
 from meguri.database import db
 from meguri.schemas import Schema
 from meguri.settings import get_settings
@@ -21,7 +22,7 @@ class HealthResponse(Schema):
 
 @cache
 def get_redis_client(url: str) -> Redis:
-    return Redis.from_url(url, socket_timeout=1, socket_connect_timeout=1)
+    return Redis.from_url(url, **REDIS_TIMEOUTS)
 
 
 def check_redis() -> DependencyState:

@@ -3,9 +3,10 @@
 import hmac
 import re
 from collections import Counter
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select, update
+from sqlalchemy import bindparam, exists, func, select, update
 from sqlalchemy.orm import joinedload
 
 from meguri.auth.live_events import list_company_rooms, publish_event
@@ -14,37 +15,58 @@ from meguri.companies.models import Exhibit
 from meguri.companies.operations import is_announced, list_company_exhibits
 from meguri.database import db
 from meguri.errors import ApiError, ErrorCode, require_row
+from meguri.fairs.models import Fair
 from meguri.interviews.models import Interview
+from meguri.profiles.models import Profile
+from meguri.reservations.models import Reservation, TicketStatus
 
 CODE_PATTERN = re.compile(r"([0-9a-f]{32})\.[0-9a-f]{32}")
 
-EXHIBIT_BY_ID = (
-    select(Exhibit)
+IS_CHECKED_IN = exists().where(
+    Reservation.user_id == bindparam("user_id"),
+    Reservation.fair_id == Exhibit.fair_id,
+    Reservation.status == TicketStatus.CHECKED_IN,
+)
+BOOTH_VISIT = (
+    select(Exhibit, Profile, IS_CHECKED_IN)
     .options(
-        joinedload(Exhibit.fair, innerjoin=True),
+        joinedload(Exhibit.fair, innerjoin=True).load_only(Fair.date, Fair.status),
         joinedload(Exhibit.company, innerjoin=True),
     )
+    .outerjoin_from(Exhibit, Profile, Profile.user_id == bindparam("user_id"))
     .where(Exhibit.id == bindparam("exhibit_id"))
 )
+
+
+class BoothVisit(NamedTuple):
+    """A scanned exhibit, and the state of the seeker who scanned it."""
+
+    exhibit: Exhibit
+    profile: Profile | None
+    is_checked_in: bool
 
 
 def is_code_stale(exhibit: Exhibit) -> bool:
     return get_japan_date(exhibit.code_rotated_at) != get_today()
 
 
-def get_exhibit_by_code(scanned_text: str) -> Exhibit:
+def get_booth_visit(user_id: UUID, scanned_text: str) -> BoothVisit:
     code = scanned_text.strip().lower()
-    match = CODE_PATTERN.fullmatch(code)
-    exhibit = match and db.session.scalar(EXHIBIT_BY_ID, {"exhibit_id": UUID(match[1])})
-    if not exhibit:
+    row = None
+    if match := CODE_PATTERN.fullmatch(code):
+        parameters = {"exhibit_id": UUID(match[1]), "user_id": user_id}
+        row = db.session.execute(BOOTH_VISIT, parameters).first()
+    if row is None:
         raise ApiError(ErrorCode.INVALID_CODE, "The code names no exhibit.")
+    visit = BoothVisit(*row)
+    exhibit = visit.exhibit
     if (
         not exhibit.fair.is_held_today
         or is_code_stale(exhibit)
         or not hmac.compare_digest(exhibit.interview_code.encode(), code.encode())
     ):
         raise ApiError(ErrorCode.CODE_EXPIRED, "The code is not the current one.")
-    return exhibit
+    return visit
 
 
 def rotate_code(exhibit: Exhibit) -> None:

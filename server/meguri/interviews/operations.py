@@ -1,42 +1,48 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import exists, func, insert, select
+from sqlalchemy.exc import IntegrityError
 
 from meguri.auth.operations import lock_active_user
 from meguri.auth.sessions import Actor
 from meguri.chat.models import Thread, ThreadOrigin
-from meguri.chat.threads import get_thread, get_thread_id, open_interview_thread
+from meguri.chat.threads import get_thread, open_interview_thread
 from meguri.companies.models import Exhibit
-from meguri.database import db
+from meguri.database import db, execute_core
 from meguri.errors import ApiError, ErrorCode
 from meguri.fairs.models import Fair
-from meguri.interviews.booth_codes import get_exhibit_by_code
+from meguri.interviews.booth_codes import get_booth_visit
 from meguri.interviews.models import Interview
 from meguri.interviews.schemas import InterviewRequest
 from meguri.points.models import INTERVIEW_POINTS, PointReason
 from meguri.points.operations import award_points
-from meguri.profiles.operations import create_profile_snapshot, require_profile
-from meguri.reservations.models import Reservation, TicketStatus
-from meguri.reservations.operations import has_ticket
+from meguri.profiles.models import Profile
+from meguri.profiles.operations import check_profile
+from meguri.profiles.schemas import ProfileResponse
+from meguri.transaction import rollback_transaction
 
 MAX_LISTED_SHARES = 100
 
+INSERT_INTERVIEW = insert(Interview)
 
-def check_can_interview(user_id: UUID, exhibit: Exhibit, fair_id: UUID | None) -> None:
-    is_checked_in = Reservation.status == TicketStatus.CHECKED_IN
-    if not has_ticket(user_id, exhibit.fair_id, is_checked_in):
+
+def authorize_interview(
+    user_id: UUID, fields: InterviewRequest
+) -> tuple[Exhibit, Profile]:
+    visit = get_booth_visit(user_id, fields.code)
+    profile = check_profile(visit.profile)
+    if not visit.is_checked_in:
         raise ApiError(
             ErrorCode.NOT_CHECKED_IN, "The seeker is not checked in at the code's fair."
         )
-    if fair_id not in {None, exhibit.fair_id}:
+    if fields.fair_id not in {None, visit.exhibit.fair_id}:
         raise ApiError(ErrorCode.INVALID_CODE, "The code is not for `fairId`.")
+    return visit.exhibit, profile
 
 
 def preview_interview(user_id: UUID, fields: InterviewRequest) -> dict[str, object]:
-    exhibit = get_exhibit_by_code(fields.code)
-    profile = require_profile(user_id)
-    check_can_interview(user_id, exhibit, fields.fair_id)
+    exhibit, profile = authorize_interview(user_id, fields)
     existing_thread_id = select(Thread.id).filter_by(
         user_id=user_id, company_id=exhibit.company_id
     )
@@ -59,11 +65,11 @@ def preview_interview(user_id: UUID, fields: InterviewRequest) -> dict[str, obje
     }
 
 
-def present_interview(interview: Interview, thread_id: UUID) -> dict[str, object]:
+def present_interview(thread: Thread, points_added: int) -> dict[str, object]:
     return {
-        "thread_id": thread_id,
-        "points_added": interview.points_added,
-        "already_interviewed": interview.points_added == 0,
+        "thread_id": thread.id,
+        "points_added": points_added,
+        "already_interviewed": points_added == 0,
     }
 
 
@@ -75,16 +81,8 @@ def find_interview(user_id: UUID, request_id: str | None) -> Interview | None:
     )
 
 
-def record_interview(user_id: UUID, fields: InterviewRequest) -> dict[str, object]:
-    lock_active_user(user_id)
-    if interview := find_interview(user_id, fields.request_id):
-        return present_interview(
-            interview, get_thread_id(user_id, interview.company_id)
-        )
-
-    exhibit = get_exhibit_by_code(fields.code)
-    snapshot = create_profile_snapshot(user_id)
-    check_can_interview(user_id, exhibit, fields.fair_id)
+def insert_interview(user_id: UUID, fields: InterviewRequest) -> dict[str, object]:
+    exhibit, profile = authorize_interview(user_id, fields)
     points_added = award_points(
         user_id,
         exhibit.fair_id,
@@ -93,17 +91,33 @@ def record_interview(user_id: UUID, fields: InterviewRequest) -> dict[str, objec
         exhibit.company_id,
     )
     thread = open_interview_thread(user_id, exhibit.company_id)
-    interview = Interview(
+    execute_core(
+        INSERT_INTERVIEW,
         fair_id=exhibit.fair_id,
         company_id=exhibit.company_id,
         user_id=user_id,
         booth_no=exhibit.booth_no,
-        profile_snapshot=snapshot,
+        profile_snapshot=ProfileResponse.serialize(profile),
         points_added=points_added,
         request_id=fields.request_id,
     )
-    db.session.add(interview)
-    return present_interview(interview, thread.id)
+    return present_interview(thread, points_added)
+
+
+def record_interview(user_id: UUID, fields: InterviewRequest) -> dict[str, object]:
+    lock_active_user(user_id)
+    try:
+        return insert_interview(user_id, fields)
+    except (ApiError, IntegrityError):
+        # A retry gets the first result, even if the code has expired since.
+        rollback_transaction()
+        lock_active_user(user_id)
+        earlier = find_interview(user_id, fields.request_id)
+        if earlier is None:
+            raise
+    # Publishes again, because the first attempt may have ended at its commit.
+    thread = open_interview_thread(user_id, earlier.company_id)
+    return present_interview(thread, earlier.points_added)
 
 
 def list_interviews(user_id: UUID, fair_id: UUID) -> Sequence[object]:

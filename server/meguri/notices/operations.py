@@ -5,6 +5,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import aliased, joinedload
 
 from meguri.auth.models import User
+from meguri.circuit_breaker import redis_breaker
 from meguri.clock import get_now
 from meguri.database import acquire_advisory_lock, db
 from meguri.errors import require_row
@@ -24,7 +25,8 @@ SETTING_BY_KIND = {
 
 
 def enqueue_push_delivery() -> None:
-    get_task_queue().send_task("meguri.notices.tasks.deliver_pushes", expires=10)
+    with redis_breaker.guard_call():
+        get_task_queue().send_task("meguri.notices.tasks.deliver_pushes", expires=10)
 
 
 def create_notices(

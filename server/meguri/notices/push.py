@@ -5,7 +5,8 @@ from uuid import UUID
 
 from flask import current_app
 
-from meguri.auth.live_events import Payload, emit_event, list_user_rooms
+from meguri.auth.live_events import Payload, emit_events, list_user_rooms
+from meguri.message_queue import LiveEvent
 
 
 class PushGateway(Protocol):
@@ -28,7 +29,7 @@ class SocketPushGateway:
 
     def send(self, user_id: UUID, title: str, body: str, data: Payload) -> None:
         payload = {**data, "title": title, "body": body}
-        emit_event("notice:new", payload, list_user_rooms(user_id))
+        emit_events(LiveEvent("notice:new", payload, list_user_rooms(user_id)))
 
 
 def get_push_gateway() -> PushGateway:

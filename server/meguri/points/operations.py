@@ -3,25 +3,29 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, func, select
+from sqlalchemy import Select, SQLColumnExpression, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from meguri.clock import get_today
 from meguri.companies.models import Company
-from meguri.database import db
+from meguri.database import db, execute_core
 from meguri.fairs.models import Fair, FairStatus
 from meguri.pagination import Page, PageQuery, build_page, limit_to_page
 from meguri.points.models import POINTS_PER_CARD, PointEntry, PointReason
 from meguri.reservations.models import OPEN_STATUSES, Reservation, TicketStatus
 
-BALANCE = select(func.coalesce(func.sum(PointEntry.points), 0)).where(
-    PointEntry.user_id == bindparam("user_id")
-)
-INSERT_AWARD = insert(PointEntry).on_conflict_do_nothing().returning(PointEntry.points)
+INSERT_ENTRY = insert(PointEntry)
+INSERT_AWARD = INSERT_ENTRY.on_conflict_do_nothing().returning(PointEntry.points)
+
+
+def select_balance(user_id: UUID | SQLColumnExpression[UUID]) -> Select[int]:
+    return select(func.coalesce(func.sum(PointEntry.points), 0)).where(
+        PointEntry.user_id == user_id
+    )
 
 
 def get_balance(user_id: UUID) -> int:
-    return db.session.execute(BALANCE, {"user_id": user_id}).scalar_one()
+    return db.session.execute(select_balance(user_id)).scalar_one()
 
 
 def count_cards(balance: int, max_gift_cards: int | None) -> int:
@@ -44,18 +48,17 @@ def award_points(
         "reason": reason,
         "points": points,
     }
-    return db.session.scalar(INSERT_AWARD, entry) or 0
+    return execute_core(INSERT_AWARD, **entry).scalar() or 0
 
 
 def redeem_cards(user_id: UUID, fair_id: UUID, card_count: int) -> None:
     if card_count:
-        db.session.add(
-            PointEntry(
-                user_id=user_id,
-                fair_id=fair_id,
-                reason=PointReason.REDEEMED,
-                points=-card_count * POINTS_PER_CARD,
-            )
+        execute_core(
+            INSERT_ENTRY,
+            user_id=user_id,
+            fair_id=fair_id,
+            reason=PointReason.REDEEMED,
+            points=-card_count * POINTS_PER_CARD,
         )
 
 

@@ -1,7 +1,8 @@
 from uuid import UUID
 
-from sqlalchemy import Computed, ForeignKey, Text
+from sqlalchemy import Computed, ForeignKey, Index, Text, text
 from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
 from meguri.database import CreationTime, Model, build_enum_check
@@ -15,6 +16,12 @@ class Profile(Model):
     __table_args__ = (
         build_enum_check("profiles", "prefecture", Prefecture),
         build_enum_check("profiles", "desired_category", JobCategory),
+        # Single characters, because names are often shorter than a trigram.
+        Index(
+            "profiles_search_characters_index",
+            text("string_to_array(search_text, NULL)"),
+            postgresql_using="gin",
+        ),
     )
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
@@ -36,6 +43,6 @@ class Profile(Model):
         deferred=True,
     )
 
-    @property
+    @hybrid_property
     def name(self) -> str:
-        return f"{self.family_name} {self.given_name}"
+        return self.family_name + " " + self.given_name

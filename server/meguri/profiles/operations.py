@@ -15,11 +15,14 @@ def save_profile(user_id: UUID, fields: ProfileRequest) -> Profile:
     )
 
 
-def require_profile(user_id: UUID) -> Profile:
-    profile = db.session.get(Profile, user_id)
+def check_profile(profile: Profile | None) -> Profile:
     if profile is None:
         raise ApiError(ErrorCode.PROFILE_INCOMPLETE, "The seeker has no profile.")
     return profile
+
+
+def require_profile(user_id: UUID) -> Profile:
+    return check_profile(db.session.get(Profile, user_id))
 
 
 def create_profile_snapshot(user_id: UUID) -> JsonObject:

@@ -5,7 +5,6 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, func, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from meguri.auth.models import User
 from meguri.database import (
     Counter,
     CreationTime,
@@ -15,7 +14,6 @@ from meguri.database import (
     build_enum_check,
 )
 from meguri.fairs.models import Fair
-from meguri.profiles.models import Profile
 
 
 class TicketStatus(StrEnum):
@@ -82,8 +80,3 @@ class Reservation(Model):
     handed_over_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
 
     fair: Mapped[Fair] = relationship()
-    handover_staff: Mapped[User | None] = relationship(foreign_keys=handed_over_by)
-    # None after account deletion.
-    profile: Mapped[Profile | None] = relationship(
-        primaryjoin="foreign(Reservation.user_id) == Profile.user_id", viewonly=True
-    )

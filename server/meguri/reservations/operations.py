@@ -4,11 +4,7 @@ from sqlalchemy import ColumnElement, exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import joinedload
 
-from meguri.auth.live_events import (
-    list_fair_staff_rooms,
-    list_user_rooms,
-    publish_event,
-)
+from meguri.auth.live_events import list_ticket_rooms, publish_event
 from meguri.auth.operations import lock_active_user
 from meguri.database import db
 from meguri.errors import ApiError, ErrorCode, require_row
@@ -21,12 +17,13 @@ from meguri.reservations.schemas import ReservationRequest, TicketStateResponse
 MAX_TICKET_NUMBER_ATTEMPTS = 20
 
 
+def publish_ticket_state(user_id: UUID, state: object) -> None:
+    payload = TicketStateResponse.serialize(state)
+    publish_event("ticket:update", payload, list_ticket_rooms(user_id))
+
+
 def publish_ticket_update(reservation: Reservation) -> None:
-    publish_event(
-        "ticket:update",
-        TicketStateResponse.serialize(reservation),
-        list_user_rooms(reservation.user_id) + list_fair_staff_rooms(),
-    )
+    publish_ticket_state(reservation.user_id, reservation)
 
 
 def list_reservations(user_id: UUID) -> list[Reservation]:

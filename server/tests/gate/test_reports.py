@@ -50,6 +50,16 @@ def test_search_has_no_wildcards(fair_staff, fair, ticket, query):
     assert search_visitors(fair_staff, fair, query) == []
 
 
+def test_search_requires_the_characters_in_order(fair_staff, fair, ticket):
+    assert search_visitors(fair_staff, fair, "だやま") == []
+
+
+@pytest.mark.parametrize("query", ["87654", "98766", "9876540"])
+def test_search_matches_only_the_start_of_a_number(fair_staff, fair, ticket, query):
+    update_row(ticket, ticket_number="987654")
+    assert search_visitors(fair_staff, fair, query) == []
+
+
 def test_search_omits_cancelled_tickets_and_other_fairs(fair_staff, fair):
     ReservationFactory(fair=fair, status="cancelled")
     ReservationFactory()

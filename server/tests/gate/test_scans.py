@@ -128,6 +128,14 @@ def test_retried_exit_returns_the_first_result(
     )
 
 
+def test_reused_request_id_leaves_another_ticket_unchanged(
+    seeker, fair_staff, fair, ticket
+):
+    first = scan_ticket(fair_staff, ReservationFactory(fair=fair), requestId="reused")
+    assert scan_ticket(fair_staff, ticket, requestId="reused").json == first.json
+    assert get_balance(seeker) == 0
+
+
 def test_retried_refusal_stays_a_refusal(fair_staff, ticket):
     scan_ticket(fair_staff, ticket, "exit", requestId="1")
     scan_ticket(fair_staff, ticket)
