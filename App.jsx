@@ -9,6 +9,7 @@ import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { renderPaperIcon, ToastHost } from './components/common';
+import { RenderErrorBoundary } from './components/Recovery';
 import { navigationTheme, paperTheme } from './constants/libraryThemes';
 import { AdaptersContext } from './hooks/useAdapters';
 import RootNavigator from './navigation/RootNavigator';
@@ -27,6 +28,10 @@ export default function App({ runtime, children }) {
     runtime.ready.finally(() => setIsReady(true));
   }, [runtime]);
 
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
   if (!isReady) return null;
 
   return (
@@ -39,10 +44,11 @@ export default function App({ runtime, children }) {
                 <NavigationContainer
                   theme={navigationTheme}
                   documentTitle={{ enabled: false }}
-                  onReady={SplashScreen.hide}
                 >
                   <PaperProvider theme={paperTheme} settings={paperSettings}>
-                    <RootNavigator />
+                    <RenderErrorBoundary>
+                      <RootNavigator />
+                    </RenderErrorBoundary>
                     {children}
                   </PaperProvider>
                 </NavigationContainer>

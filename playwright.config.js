@@ -25,5 +25,6 @@ module.exports = defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e', testIgnore: 'gallery/**' },
     { name: 'gallery', testDir: 'e2e/gallery', timeout: 300000 },
+    { name: 'benchmark', testDir: 'benchmarks', timeout: 300000 },
   ],
 });
