@@ -11,7 +11,6 @@ export default function FormContent({ ref, refreshControl, children }) {
     <KeyboardAwareScrollView
       ref={ref}
       refreshControl={refreshControl}
-      refreshControl={refreshControl}
       bottomOffset={FOCUSED_INPUT_OFFSET}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={contentStyle}
