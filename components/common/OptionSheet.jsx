@@ -1,4 +1,6 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import AppButton from './AppButton';
 import Icon from './Icon';
 import ListRow from './ListRow';
 import Sheet from './Sheet';
@@ -11,8 +13,14 @@ export default function OptionSheet({
   onChange,
   onDismiss,
 }) {
+  const { t } = useTranslation();
+  // A long list leaves almost no backdrop to press.
+  const cancelButton = onDismiss && (
+    <AppButton variant="text" label={t('common.cancel')} onPress={onDismiss} />
+  );
+
   return (
-    <Sheet title={title} onDismiss={onDismiss}>
+    <Sheet title={title} footer={cancelButton} onDismiss={onDismiss}>
       <View role="radiogroup" aria-label={title}>
         {options.map(option => {
           const isSelected = option.value === value;
