@@ -4,6 +4,8 @@ import { formatFullName, joinDetails } from '../../utils/formatting';
 import { buildFormValues, measureProgress } from '../../utils/profileForm';
 import { AppButton, AppText, Avatar, HeaderCard, ProgressBar } from '../common';
 
+const MAX_LARGE_NAME_LENGTH = 12;
+
 export default function ProfileCard({ account: { id, profile }, onEdit }) {
   const { t } = useTranslation();
   const name = formatFullName(profile);
@@ -14,17 +16,18 @@ export default function ProfileCard({ account: { id, profile }, onEdit }) {
 
   return (
     <HeaderCard className="gap-4">
-      <View className="flex-row items-center gap-3 pr-16">
+      <View className="flex-row items-center gap-3 pr-20">
         <Avatar round id={id} name={name} size={56} />
         <View className="flex-1">
-          <AppText variant="cardTitle" color="surface" numberOfLines={3}>
+          <AppText
+            variant={
+              name.length > MAX_LARGE_NAME_LENGTH ? 'bodyStrong' : 'cardTitle'
+            }
+            color="surface"
+          >
             {name}
           </AppText>
-          <AppText
-            variant="secondary"
-            color="textMutedInverse"
-            numberOfLines={2}
-          >
+          <AppText variant="secondary" color="textMutedInverse">
             {profile.kana}
           </AppText>
         </View>

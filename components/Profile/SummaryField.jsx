@@ -4,6 +4,9 @@ import { profileLimits } from '../../utils/profileForm';
 import { countCodePoints } from '../../utils/text';
 import { AppText, TextField } from '../common';
 
+// The maximum keeps the counter and the error above the keyboard.
+const inputStyle = { minHeight: 128, maxHeight: 176 };
+
 export default function SummaryField({ value, ...fieldProps }) {
   const { t } = useTranslation();
   const length = countCodePoints(value.trim());
@@ -13,6 +16,7 @@ export default function SummaryField({ value, ...fieldProps }) {
     <View>
       <TextField
         multiline
+        style={inputStyle}
         value={value}
         placeholder={t('profile.summaryExample')}
         {...fieldProps}
