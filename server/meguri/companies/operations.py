@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import ColumnElement, delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import contains_eager
 
@@ -21,32 +21,41 @@ class CompanyDetail:
     exhibits: list[Exhibit]
 
 
-def list_company_exhibits(company_id: UUID) -> Sequence[Exhibit]:
+def list_company_exhibits(
+    company_id: UUID, *conditions: ColumnElement[bool]
+) -> Sequence[Exhibit]:
     return db.session.scalars(
         select(Exhibit)
         .join(Exhibit.fair)
         .options(contains_eager(Exhibit.fair))
-        .where(Exhibit.company_id == company_id)
+        .where(Exhibit.company_id == company_id, *conditions)
         .order_by(Fair.date, Fair.open_at, Fair.id)
     ).all()
 
 
+def list_upcoming_exhibits(company_id: UUID) -> Sequence[Exhibit]:
+    return list_company_exhibits(company_id, Fair.date >= get_today())
+
+
 def is_announced(exhibit: Exhibit) -> bool:
-    fair = exhibit.fair
     return (
-        fair.exhibitors_published
-        and fair.date >= get_today()
-        and fair.status is not FairStatus.CANCELLED
+        exhibit.fair.exhibitors_published
+        and exhibit.fair.status is not FairStatus.CANCELLED
     )
+
+
+def is_hidden(company_id: UUID) -> bool:
+    fairs = [exhibit.fair for exhibit in list_company_exhibits(company_id)]
+    return bool(fairs) and not any(fair.exhibitors_published for fair in fairs)
 
 
 def get_visible_company(company_id: UUID) -> CompanyDetail:
     """Get a company, unless all of its exhibits are still unpublished."""
     company = require_row(db.session.get(Company, company_id), "company")
-    exhibits = list_company_exhibits(company_id)
-    if exhibits and not any(exhibit.fair.exhibitors_published for exhibit in exhibits):
+    exhibits = [*filter(is_announced, list_upcoming_exhibits(company_id))]
+    if not exhibits and is_hidden(company_id):
         raise ApiError(ErrorCode.NOT_FOUND, "No such company.")
-    return CompanyDetail(company, [*filter(is_announced, exhibits)])
+    return CompanyDetail(company, exhibits)
 
 
 def list_bookmarked_companies(user_id: UUID) -> Sequence[Company]:

@@ -12,7 +12,7 @@ from sqlalchemy.orm import joinedload
 from meguri.auth.live_events import list_company_rooms, publish_event
 from meguri.clock import get_japan_date, get_now, get_today
 from meguri.companies.models import Exhibit
-from meguri.companies.operations import is_announced, list_company_exhibits
+from meguri.companies.operations import is_announced, list_upcoming_exhibits
 from meguri.database import db
 from meguri.errors import ApiError, ErrorCode, require_row
 from meguri.fairs.models import Fair
@@ -110,7 +110,7 @@ def present_booth_code(exhibit: Exhibit, interview_count: int) -> dict[str, obje
 
 
 def list_booth_codes(company_id: UUID) -> dict[str, object]:
-    exhibits = list_company_exhibits(company_id)
+    exhibits = list_upcoming_exhibits(company_id)
     live_exhibits = [exhibit for exhibit in exhibits if exhibit.fair.is_held_today]
     for exhibit in filter(is_code_stale, live_exhibits):
         rotate_code(exhibit)
@@ -131,7 +131,7 @@ def list_booth_codes(company_id: UUID) -> dict[str, object]:
 def replace_booth_code(company_id: UUID, exhibit_id: UUID) -> dict[str, object]:
     live_exhibits = {
         exhibit.id: exhibit
-        for exhibit in list_company_exhibits(company_id)
+        for exhibit in list_upcoming_exhibits(company_id)
         if exhibit.fair.is_held_today
     }
     exhibit = require_row(live_exhibits.get(exhibit_id), "exhibit today")
