@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { InterviewSheet, ScanStatus } from '../components/BoothScanner';
 import { showToast, StackHeader } from '../components/common';
 import { ScannerFrame, Viewfinder } from '../components/Scanner';
@@ -41,12 +42,17 @@ export default function BoothScannerScreen({ navigation }) {
       onScan={scan.scanCode}
     >
       {scan.preview ? (
-        <InterviewSheet
-          preview={scan.preview}
-          mutation={scan.recordMutation}
-          onConfirm={scan.confirmScan}
-          onDismiss={scan.cancelScan}
-        />
+        <>
+          <View className="h-1/4">
+            <Viewfinder accent />
+          </View>
+          <InterviewSheet
+            preview={scan.preview}
+            mutation={scan.recordMutation}
+            onConfirm={scan.confirmScan}
+            onDismiss={scan.cancelScan}
+          />
+        </>
       ) : (
         <>
           <Viewfinder accent={isOnline} />

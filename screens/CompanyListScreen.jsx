@@ -43,7 +43,7 @@ export default function CompanyListScreen({ navigation, route }) {
             <ScrollContent>
               <StatusView
                 icon="calendar-outline"
-                title={t('companies.noFairsTitle')}
+                title={t('fairs.emptyTitle')}
                 body={t('companies.noFairsBody')}
               />
             </ScrollContent>

@@ -1,3 +1,5 @@
+import { findTicket, groupFairs } from './tickets';
+
 /**
  * Chooses whose exhibitors to show: `requestedFairId`, else the fair of today's
  * ticket, else the next fair. `fairs` are soonest first, and can be an old cache.
@@ -17,20 +19,11 @@ export default function selectExhibitorFair({
     ...fairs,
     ...reservations.map(reservation => reservation.fair),
   ].find(({ id }) => id === requestedFairId);
-  const findTodaysFair = ticketStatus =>
-    upcomingFairs.find(
-      ({ id, date }) =>
-        date === today &&
-        reservations.some(
-          ({ fairId, status }) => fairId === id && status === ticketStatus,
-        ),
-    );
+  const { featured } = groupFairs(upcomingFairs, reservations, today);
 
   const fair =
     requestedFair ??
-    findTodaysFair('checked_in') ??
-    findTodaysFair('reserved') ??
-    findTodaysFair('exited') ??
+    featured.find(todayFair => findTicket(reservations, todayFair)) ??
     upcomingFairs.find(({ status }) => status !== 'closed') ??
     upcomingFairs[0];
   const isListed = !fair || upcomingFairs.includes(fair);

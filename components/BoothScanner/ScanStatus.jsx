@@ -22,7 +22,7 @@ export default function ScanStatus({ isChecking, error, onRetry }) {
   }
   if (error) {
     return (
-      // The key replays the entrance for each failed scan.
+      // The key remounts the card, so that it animates for each failed scan.
       <ScanMessage
         key="error"
         isError

@@ -28,7 +28,7 @@ export default function FairExhibitors({ fairId }) {
           title: t('companies.unpublishedTitle', {
             date: formatShortDate(publishAt),
           }),
-          body: t('companies.unpublishedBody'),
+          body: t('fairDetail.exhibitorsComing'),
         };
     return (
       <ScrollContent>

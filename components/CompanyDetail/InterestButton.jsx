@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccountQuery } from '../../hooks/account';
 import { useInterestMutation } from '../../hooks/companies';
-import { useThreadsQuery } from '../../hooks/threads';
+import useCompanyThread from '../../hooks/useCompanyThread';
 import useRequireProfile from '../../hooks/useRequireProfile';
 import routes from '../../navigation/routes';
 import { AppButton, WriteButton } from '../common';
@@ -15,12 +15,9 @@ export default function InterestButton({ company }) {
   const navigation = useNavigation();
   const requireProfile = useRequireProfile();
   const { data: account } = useAccountQuery();
-  const { data: threadList } = useThreadsQuery();
+  const existingThread = useCompanyThread(company.id);
   const interestMutation = useInterestMutation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const existingThread = threadList?.threads.find(
-    thread => thread.company.id === company.id,
-  );
   const Button = existingThread ? AppButton : WriteButton;
 
   function openChat(threadId) {
