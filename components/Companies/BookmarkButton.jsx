@@ -22,7 +22,7 @@ export default function BookmarkButton({ company, isBookmarked, className }) {
       role="checkbox"
       aria-checked={isBookmarked}
       aria-label={t('bookmarks.toggle', { name: company.name })}
-      className={`items-center justify-center ${isOnline ? 'opacity-100' : 'opacity-40'} ${className}`}
+      className={`items-center justify-center ${isOnline ? 'opacity-100' : 'opacity-60'} ${className}`}
       onPress={toggleBookmark}
     >
       <Icon

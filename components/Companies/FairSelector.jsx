@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDate, joinDetails } from '../../utils/formatting';
-import { AppText, Icon, OptionSheet, Touchable } from '../common';
+import { AppText, Badge, Icon, OptionSheet, Touchable } from '../common';
 
 export default function FairSelector({ fair, fairs, onChange }) {
   const { t } = useTranslation();
@@ -24,6 +24,9 @@ export default function FairSelector({ fair, fairs, onChange }) {
           {fair.title}
         </AppText>
         <Icon name="chevron-down" size={16} color="accentText" />
+        {fair.status === 'cancelled' && (
+          <Badge label={t('fairs.statuses.cancelled')} tone="error" />
+        )}
       </Touchable>
       {isOpen && (
         <OptionSheet

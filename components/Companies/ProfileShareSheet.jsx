@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import describeProfile from '../../utils/describeProfile';
-import { AppText, Avatar, ConfirmSheet, DetailRows } from '../common';
+import { AppText, ConfirmSheet, DetailRows } from '../common';
+import CompanyHeading from './CompanyHeading';
 
 /** Asks for consent to send `profile` to `company`, showing every field in full. */
 export default function ProfileShareSheet({
@@ -19,20 +20,14 @@ export default function ProfileShareSheet({
       confirmLabel={t('profileShare.send')}
       {...confirmProps}
     >
-      <View className="flex-row items-center gap-3">
-        <Avatar {...company} size={52} />
-        <View className="flex-1 gap-0.5">
-          <AppText role="heading" variant="cardTitle">
-            {company.name}
+      <CompanyHeading company={company} avatarSize={52}>
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+          <AppText variant="secondary" color="textMuted" className="shrink">
+            {subtitle}
           </AppText>
-          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-            <AppText variant="secondary" color="textMuted" className="shrink">
-              {subtitle}
-            </AppText>
-            {badge}
-          </View>
+          {badge}
         </View>
-      </View>
+      </CompanyHeading>
       <View>
         <AppText variant="bodyStrong">{t('profileShare.heading')}</AppText>
         {note && (

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { useInterviewedIds } from '../../hooks/interviews';
 import useExhibitorFair from '../../hooks/useExhibitorFair';
 import { formatDate, joinDetails } from '../../utils/formatting';
-import { AppText, Avatar, Card, Icon } from '../common';
-import { ExhibitBadges } from '../Companies';
+import { AppText, Card, Icon } from '../common';
+import { CompanyHeading, ExhibitBadges } from '../Companies';
 import CompanyFacts from './CompanyFacts';
 
 /** Shows the booth at `fairId`, or else at the company's next fair. */
@@ -19,19 +19,13 @@ export default function CompanyOverview({ company, exhibits, fairId }) {
 
   return (
     <Card className="gap-3">
-      <View className="flex-row items-center gap-3">
-        <Avatar {...company} size={64} />
-        <View className="flex-1 gap-1.5">
-          <AppText role="heading" variant="cardTitle">
-            {company.name}
-          </AppText>
-          <ExhibitBadges
-            label={t(`industries.${company.industry}`)}
-            isInterviewed={interviewedIds.has(company.id)}
-            engineerHiring={exhibit?.engineerHiring}
-          />
-        </View>
-      </View>
+      <CompanyHeading company={company} avatarSize={64}>
+        <ExhibitBadges
+          label={t(`industries.${company.industry}`)}
+          isInterviewed={interviewedIds.has(company.id)}
+          engineerHiring={exhibit?.engineerHiring}
+        />
+      </CompanyHeading>
       <CompanyFacts company={company} boothNo={exhibit?.boothNo} />
       {fair && (
         <View className="flex-row items-center gap-2">
