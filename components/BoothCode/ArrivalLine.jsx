@@ -42,7 +42,7 @@ export default function ArrivalLine({ candidate }) {
       >
         <Icon name="checkmark-circle" size={24} color="success" />
         <AppText
-          variant={showsName ? 'bodyStrong' : 'body'}
+          variant={showsName ? 'secondaryStrong' : 'secondary'}
           color={showsName ? 'primary' : 'textMuted'}
           numberOfLines={2}
           className="flex-1"

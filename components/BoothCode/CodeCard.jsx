@@ -1,24 +1,29 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useAccountQuery } from '../../hooks/account';
 import { useFullBrightness, useSleepPrevention } from '../../hooks/display';
 import { formatDate, joinDetails } from '../../utils/formatting';
 import { AppText, HeaderCard, QrCode } from '../common';
 
+// Below this height, wrapped titles would push the code out of view.
+const MIN_HEIGHT_FOR_WRAPPING = 700;
+
 export default function CodeCard({ boothCode }) {
   const { t } = useTranslation();
   const { data: account } = useAccountQuery();
   const { boothNo, code, fair, validOn } = boothCode;
+  const { height } = useWindowDimensions();
+  const lineCount = height < MIN_HEIGHT_FOR_WRAPPING ? 1 : 2;
   useFullBrightness();
   useSleepPrevention();
 
   return (
     <HeaderCard>
       <View className="gap-0.5 pb-4 pr-20">
-        <AppText variant="cardTitle" color="surface" numberOfLines={2}>
+        <AppText variant="cardTitle" color="surface" numberOfLines={lineCount}>
           {account?.company?.name}
         </AppText>
-        <AppText color="textMutedInverse" numberOfLines={2}>
+        <AppText color="textMutedInverse" numberOfLines={lineCount}>
           {joinDetails(t('common.booth', { boothNo }), fair.title)}
         </AppText>
       </View>

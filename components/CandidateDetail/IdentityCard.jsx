@@ -12,7 +12,7 @@ export default function IdentityCard({ candidate }) {
         <AppText variant="secondary" color="textMutedInverse">
           {profile.kana}
         </AppText>
-        <AppText role="heading" variant="tabTitle" color="surface">
+        <AppText role="heading" variant="cardTitle" color="surface">
           {formatFullName(profile)}
         </AppText>
       </View>
