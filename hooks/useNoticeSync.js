@@ -73,6 +73,11 @@ export default function useNoticeSync() {
   }, [notifications, channelName]);
 
   useEffect(() => {
-    if (isOnline) dispatch(registerDevice());
+    if (!isOnline) return undefined;
+    dispatch(registerDevice());
+    // The permission can be granted in the phone's settings.
+    return focusManager.subscribe(isFocused => {
+      if (isFocused) dispatch(registerDevice());
+    });
   }, [isOnline, dispatch]);
 }
