@@ -24,8 +24,8 @@ export default function PointsScreen() {
         points={entry.points}
         title={formatEntryTitle(entry)}
         subtitle={joinDetails(
-          entry.companyName ?? entry.fairTitle,
           formatShortDate(entry.createdAt),
+          entry.companyName ?? entry.fairTitle,
         )}
       />
     </GroupedRow>

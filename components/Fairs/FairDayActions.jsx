@@ -3,9 +3,7 @@ import { isIssuingTickets } from '../../utils/fairs';
 import { ScanBoothButton, TicketButton } from '../Ticket';
 import ReserveButton from './ReserveButton';
 
-// The buttons share a row, and stack when their labels do not fit.
-const BUTTON_CLASS_NAME = 'grow';
-
+/** The buttons share a row, and stack when their labels do not fit. */
 export default function FairDayActions({ fair, ticket, hasScanner }) {
   const isInside = ticket?.status === 'checked_in';
   if (!ticket && !isIssuingTickets(fair)) return null;
@@ -13,7 +11,7 @@ export default function FairDayActions({ fair, ticket, hasScanner }) {
   const scanButton = hasScanner && ticket?.status !== 'exited' && (
     <ScanBoothButton
       variant={isInside ? 'accent' : 'raised'}
-      className={BUTTON_CLASS_NAME}
+      className="grow"
     />
   );
   return (
@@ -23,15 +21,10 @@ export default function FairDayActions({ fair, ticket, hasScanner }) {
         <TicketButton
           fairId={fair.id}
           variant={ticket.status === 'reserved' ? 'accent' : 'raised'}
-          className={BUTTON_CLASS_NAME}
+          className="grow"
         />
       ) : (
-        <ReserveButton
-          dark
-          fair={fair}
-          variant="accent"
-          className={`max-w-full ${BUTTON_CLASS_NAME}`}
-        />
+        <ReserveButton dark fair={fair} variant="accent" className="w-full" />
       )}
       {!isInside && scanButton}
     </View>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { formatHours, joinDetails } from '../../utils/formatting';
+import { formatHours } from '../../utils/formatting';
 import { Appear, AppText, HeaderCard, SeriesBadge, Touchable } from '../common';
 import { ExitSummary } from '../Ticket';
 import FairDayActions from './FairDayActions';
@@ -16,14 +16,15 @@ export default function FairDayCard({ fair, ticket, hasScanner, onPress }) {
   return (
     <HeaderCard className="gap-4">
       <Touchable onPress={onPress} className="min-h-touchTarget gap-2.5">
-        <FairHeading fair={fair}>
+        <FairHeading fair={fair} maxTitleLines={3}>
           {!ticket && <SeriesBadge series={fair.series} />}
           <FairStatusBadge fair={fair} ticketStatus={ticket?.status} />
         </FairHeading>
         {!hasArrived && (
           <FairFact
             icon="location-outline"
-            text={joinDetails(fair.venueName, formatHours(fair))}
+            text={fair.venueName}
+            detail={formatHours(fair)}
           />
         )}
       </Touchable>

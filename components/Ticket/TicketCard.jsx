@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatSchedule } from '../../utils/fairs';
-import { formatTicketNumber } from '../../utils/formatting';
+import { formatTicketNumber, joinDetails } from '../../utils/formatting';
 import { getTicketStatus } from '../../utils/tickets';
 import { AppText, Badge, QrCode, SeriesBadge } from '../common';
 import CancelledStub from './CancelledStub';
@@ -16,7 +16,7 @@ export default function TicketCard({ reservation, holderName }) {
 
   return (
     <View className="overflow-hidden rounded-sheet bg-surface">
-      <View className="gap-1 px-5 pt-5">
+      <View className="gap-1 px-5 pb-1 pt-5">
         <View className="flex-row flex-wrap gap-1.5">
           <SeriesBadge series={fair.series} />
           {walkIn && <Badge label={t('ticket.walkIn')} />}
@@ -24,12 +24,9 @@ export default function TicketCard({ reservation, holderName }) {
         <AppText role="heading" variant="cardTitle" numberOfLines={2}>
           {fair.title}
         </AppText>
-        <View className="flex-row flex-wrap gap-x-3">
-          <AppText color="textMuted">{formatSchedule(fair)}</AppText>
-          <AppText color="textMuted" numberOfLines={1} className="shrink">
-            {fair.venueName}
-          </AppText>
-        </View>
+        <AppText color="textMuted" numberOfLines={2}>
+          {joinDetails(formatSchedule(fair), fair.venueName)}
+        </AppText>
       </View>
       <Perforation />
       {status === 'cancelled' ? (

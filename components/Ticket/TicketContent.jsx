@@ -24,6 +24,11 @@ export default function TicketContent({ reservation }) {
   return (
     <>
       <ScrollContent>
+        {status === 'exited' && (
+          <Appear distance={8}>
+            <ExitSummary ticket={reservation} />
+          </Appear>
+        )}
         <TicketCard
           reservation={reservation}
           holderName={profile && formatFullName(profile)}
@@ -32,14 +37,10 @@ export default function TicketContent({ reservation }) {
           <TicketHint ticket={reservation} />
         )}
       </ScrollContent>
-      {(canScanBooth || status === 'exited') && (
-        <Appear key={status}>
+      {canScanBooth && (
+        <Appear>
           <View className="px-4 py-3">
-            {canScanBooth ? (
-              <ScanBoothButton variant="accent" />
-            ) : (
-              <ExitSummary ticket={reservation} />
-            )}
+            <ScanBoothButton variant="accent" />
           </View>
         </Appear>
       )}
