@@ -15,6 +15,16 @@ import { dropNextResponse } from './support/network';
 const getCardsDue = (page, count) =>
   page.getByRole('group', { name: `Hand over ${count} gift cards` });
 
+/** Opens a desk in Check-in mode, at a fair with one reserved ticket. */
+async function openReception({ scenario, openPhone }) {
+  const fair = await scenario.createFair();
+  const ticket = await scenario.createTicket(
+    await scenario.createSeeker(),
+    fair,
+  );
+  return { desk: await openPhone(await scenario.createFairStaff()), ticket };
+}
+
 /** Opens a desk in Exit mode, and scans a visitor who holds 1,150 points. */
 async function scanAtExit({ scenario, openPhone }, beforeScan) {
   const fair = await scenario.createFair();
@@ -30,12 +40,7 @@ test('a foreign code is refused and the next ticket checks in with no tap', asyn
   scenario,
   openPhone,
 }) => {
-  const fair = await scenario.createFair();
-  const ticket = await scenario.createTicket(
-    await scenario.createSeeker(),
-    fair,
-  );
-  const desk = await openPhone(await scenario.createFairStaff());
+  const { desk, ticket } = await openReception({ scenario, openPhone });
 
   await showCode(desk, 'hello');
   await expect(getText(desk, 'Not a Meguri ticket')).toBeVisible();
@@ -149,12 +154,7 @@ test('the gate pauses with no connection, and resumes by itself', async ({
   scenario,
   openPhone,
 }) => {
-  const fair = await scenario.createFair();
-  const ticket = await scenario.createTicket(
-    await scenario.createSeeker(),
-    fair,
-  );
-  const desk = await openPhone(await scenario.createFairStaff());
+  const { desk, ticket } = await openReception({ scenario, openPhone });
   await expect(getText(desk, '0 inside')).toBeVisible();
 
   await setAirplaneMode(desk, true);

@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { reportUnreachable } from '../services/connectivity';
+import { pressButton } from './support/accountSteps';
 import { buildRefusal, TIMEOUT } from './support/createFakeServer';
 import { buildFair } from './support/factories';
 import {
@@ -14,7 +15,7 @@ import {
   createReplySequence,
   FAIR,
   HANDED_OVER,
-  pressControl,
+  launchStaffApp,
   renderDesk,
   scanCode,
 } from './support/gateDesk';
@@ -34,12 +35,12 @@ describe('fair selection', () => {
 
   test('with two fairs today, scans go to the chosen one', async () => {
     const otherFair = buildFair({ title: 'Engineer Fair' });
-    const { server } = await renderDesk({
+    const { server } = await launchStaffApp({
       'GET /fairs': { fairs: [FAIR, otherFair] },
       [SCAN]: buildCheckIn(),
     });
 
-    await pressControl(/Engineer Fair/);
+    await pressButton(/Engineer Fair/);
     await scanCode('token');
 
     await screen.findByText('Checked in');
@@ -51,7 +52,7 @@ describe('fair selection', () => {
       buildFair({ date: '2099-03-01', status: 'cancelled' }),
       buildFair({ date: '2099-03-10', title: 'Spring Fair' }),
     ];
-    await renderDesk({ 'GET /fairs': { fairs } });
+    await launchStaffApp({ 'GET /fairs': { fairs } });
 
     expect(
       await screen.findByText('The next one is Spring Fair on Tue, Mar 10.'),
@@ -241,9 +242,9 @@ describe('without a verdict', () => {
 
 describe('undo', () => {
   async function undoFromRecentScans() {
-    await pressControl('Recent scans');
-    await pressControl('Undo the scan of 山田 花子');
-    await pressControl('Undo this check-in');
+    await pressButton('Recent scans');
+    await pressButton('Undo the scan of 山田 花子');
+    await pressButton('Undo this check-in');
   }
 
   test('a check-in is undone from its result', async () => {
@@ -253,8 +254,8 @@ describe('undo', () => {
     });
     await scanCode('token');
 
-    await pressControl('Undo');
-    await pressControl('Undo this check-in');
+    await pressButton('Undo');
+    await pressButton('Undo this check-in');
 
     await waitFor(() => expect(screen.queryByText('Checked in')).toBeNull());
     expect(server.listRequests(UNDO)).toHaveLength(1);

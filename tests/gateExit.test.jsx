@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { reportReachable } from '../services/connectivity';
+import { pressButton, pressControl } from './support/accountSteps';
 import { buildRefusal, TIMEOUT } from './support/createFakeServer';
 import {
   buildExit,
@@ -9,7 +10,6 @@ import {
   createDeferredReply,
   createReplySequence,
   HANDED_OVER,
-  pressControl,
   renderDesk,
   scanCode,
 } from './support/gateDesk';
@@ -24,7 +24,7 @@ async function scanAtExit(replies, exit = buildExit()) {
     'GET /gate/visitors': buildVisitorPage(exit),
     ...replies,
   });
-  await pressControl('Exit', 'radio');
+  await pressControl('radio', 'Exit');
   await scanCode('token');
   return app;
 }
@@ -52,7 +52,7 @@ test('the next ticket waits until the cards are handed over', async () => {
   await screen.findByLabelText(TWO_CARDS);
 
   await scanCode('next');
-  await pressControl('Handed over');
+  await pressButton('Handed over');
   await screen.findByText('2 cards handed over to 山田 花子');
   expect(server.listRequests(SCAN)).toHaveLength(1);
   await scanCode('next');
@@ -67,7 +67,7 @@ test('with no cards due, Done records no handover', async () => {
     buildExit({ cardsDue: 0, pointsRedeemed: 0 }),
   );
 
-  await pressControl('Done');
+  await pressButton('Done');
 
   await waitFor(() =>
     expect(screen.queryByText('No gift cards due')).toBeNull(),
@@ -82,7 +82,7 @@ test('the retry of a lost exit response reuses its requestId', async () => {
   await screen.findByText('Not confirmed');
   act(reportReachable);
 
-  await pressControl('Try again');
+  await pressButton('Try again');
 
   await screen.findByLabelText(TWO_CARDS);
   const [first, second] = server.listRequests(SCAN);
@@ -99,7 +99,7 @@ test('a ticket still in view is read again after a change of mode', async () => 
   });
   await screen.findByText('Not checked in yet');
 
-  await pressControl('Check-in', 'radio');
+  await pressControl('radio', 'Check-in');
   await scanCode('token');
 
   await screen.findByText('This ticket was cancelled');
@@ -122,7 +122,7 @@ test('pending cards can be handed over from Check-in mode', async () => {
   });
   await scanCode('token');
 
-  await pressControl('Hand over cards');
+  await pressButton('Hand over cards');
 
   expect(await screen.findByLabelText(TWO_CARDS)).toBeOnTheScreen();
 });
@@ -134,7 +134,7 @@ test('a refused handover says who already did it', async () => {
     }),
   });
 
-  await pressControl('Handed over');
+  await pressButton('Handed over');
 
   expect(
     await screen.findByText('Mori handed over 2 cards at 11:13'),
@@ -144,7 +144,7 @@ test('a refused handover says who already did it', async () => {
 test('a handover with no response keeps the sheet open', async () => {
   await scanAtExit({ [HAND_OVER]: TIMEOUT });
 
-  await pressControl('Handed over');
+  await pressButton('Handed over');
 
   await screen.findByText('The server is taking too long. Try again.');
   expect(screen.getByLabelText(TWO_CARDS)).toBeOnTheScreen();
@@ -169,7 +169,7 @@ test.each([
 test("the event of this desk's own handover is not shown as another desk's", async () => {
   const reply = createDeferredReply();
   const app = await scanAtExit({ [HAND_OVER]: reply.promise });
-  await pressControl('Handed over');
+  await pressButton('Handed over');
 
   changeTicket(app, buildExit(HANDED_OVER));
   await waitFor(() =>

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { openTab, pressButton } from './support/accountSteps';
 import {
   buildCheckIn,
   buildExit,
@@ -9,7 +10,6 @@ import {
   createReplySequence,
   FAIR,
   HANDED_OVER,
-  pressControl,
   renderDesk,
 } from './support/gateDesk';
 
@@ -22,7 +22,7 @@ describe('visitors', () => {
       [VISITORS]: ({ params }) =>
         params.query ? buildVisitorPage(buildVisitor()) : buildVisitorPage(),
     });
-    await pressControl('Visitors', 'tab');
+    await openTab('Visitors');
     const field = await screen.findByLabelText('Name, kana or ticket number');
 
     ['や', 'やま', 'やまだ '].forEach(text =>
@@ -41,11 +41,11 @@ describe('visitors', () => {
       [VISITORS]: buildVisitorPage(buildVisitor()),
       [MANUAL_SCAN]: buildCheckIn(),
     });
-    await pressControl('Visitors', 'tab');
+    await openTab('Visitors');
 
-    await pressControl(/山田 花子/);
+    await pressButton(/山田 花子/);
     await screen.findByText('1996');
-    await pressControl('Year matches: check in');
+    await pressButton('Year matches: check in');
 
     expect(await screen.findByText('+300 points')).toBeOnTheScreen();
   });
@@ -55,11 +55,11 @@ describe('visitors', () => {
       [VISITORS]: buildVisitorPage(buildCheckIn()),
       [MANUAL_SCAN]: buildExit(),
     });
-    await pressControl('Visitors', 'tab');
-    await pressControl(/山田 花子/);
+    await openTab('Visitors');
+    await pressButton(/山田 花子/);
     server.replies[VISITORS] = buildVisitorPage(buildExit());
 
-    await pressControl('Year matches: exit');
+    await pressButton('Year matches: exit');
 
     expect(
       await screen.findByLabelText('Hand over 2 gift cards'),
@@ -83,7 +83,7 @@ describe('today', () => {
       }),
     });
 
-    await pressControl('Today', 'tab');
+    await openTab('Today');
 
     for (const label of [
       'Reserved: 2,200',
@@ -104,7 +104,7 @@ describe('today', () => {
     const arrivals = [{ startsAt: `${FAIR.date}T10:30:00+09:00`, count: 12 }];
     await renderDesk({ 'GET /gate/summary': buildSummary({ arrivals }) });
 
-    await pressControl('Today', 'tab');
+    await openTab('Today');
 
     expect(
       await screen.findByLabelText('10:30–11:00, 12 arrivals'),
@@ -121,10 +121,10 @@ describe('today', () => {
       [VISITORS]: buildVisitorPage(buildExit()),
       'POST /gate/scans/scan-1/hand-over': buildExit(HANDED_OVER),
     });
-    await pressControl('Today', 'tab');
+    await openTab('Today');
 
-    await pressControl(/山田 花子/);
-    await pressControl('Handed over');
+    await pressButton(/山田 花子/);
+    await pressButton('Handed over');
 
     expect(
       await screen.findByText('Everyone who has left has their cards.'),
@@ -134,9 +134,9 @@ describe('today', () => {
 
 test('a ticket update refreshes only the tab that is on screen', async () => {
   const { server, socket } = await renderDesk();
-  await pressControl('Visitors', 'tab');
+  await openTab('Visitors');
   await screen.findByText('No tickets yet');
-  await pressControl('Gate', 'tab');
+  await openTab('Gate');
   server.replies['GET /gate/summary'] = buildSummary({ insideCount: 1 });
 
   act(() => {

@@ -18,10 +18,11 @@ export function formatVisitorName({ name }) {
   return name ?? i18next.t('gate.deletedAccount');
 }
 
+/** Uses no-break spaces, so that the number is never split across lines. */
 export function formatTicketLabel({ ticketNumber }) {
-  return i18next.t('gate.ticketNumber', {
-    ticketNumber: formatTicketNumber(ticketNumber),
-  });
+  return i18next
+    .t('gate.ticketNumber', { ticketNumber: formatTicketNumber(ticketNumber) })
+    .replace(/ /g, '\u00A0');
 }
 
 export function formatStaffFairTitle({ title, status }) {

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useSleepPrevention } from '../../hooks/display';
 import useAnnouncement from '../../hooks/useAnnouncement';
 import useGateDesk from '../../hooks/useGateDesk';
@@ -46,11 +47,18 @@ export default function GateScanner({ fair }) {
       scanMode={mode}
       onScan={token => desk.submitScan({ mode, token })}
     >
-      <Viewfinder accent={isExit} />
-      {desk.attempts.length === 0 && (
-        <GatePrompt state={isOnline ? mode : 'offline'} />
-      )}
-      <ScanResults desk={desk} />
+      <View className="flex-1 justify-end">
+        {/* Out of the flow, so that the aim stays put as results come and go. */}
+        <View
+          className={`absolute inset-x-0 top-0 ${desk.handover ? 'h-1/3' : 'h-[62%]'}`}
+        >
+          <Viewfinder accent={isExit} />
+        </View>
+        {desk.attempts.length === 0 && (
+          <GatePrompt state={isOnline ? mode : 'offline'} />
+        )}
+        <ScanResults desk={desk} />
+      </View>
     </ScannerFrame>
   );
 }

@@ -112,7 +112,7 @@ export default function HandoverSheet({
         <Callout
           tone="warning"
           icon="warning"
-          text={t('errors.already_exited')}
+          text={t(isOnline ? 'errors.already_exited' : 'handover.unverified')}
         />
       )}
       <HandoverPanel status={status} visitor={visitor} />

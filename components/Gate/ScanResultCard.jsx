@@ -19,6 +19,7 @@ export default function ScanResultCard({ attempt, desk }) {
   const { status, visitor } = attempt;
   const { outcome, title, detail } = describeAttempt(attempt);
   const { className, color, icon } = OUTCOME_STYLES[outcome];
+  const isLight = outcome === 'warning';
   const isAccepted = status === 'accepted';
 
   const undoButton = isAccepted && (
@@ -62,12 +63,14 @@ export default function ScanResultCard({ attempt, desk }) {
       {visitor && (
         <VisitorName
           visitor={visitor}
-          inverse={outcome !== 'warning'}
+          inverse={!isLight}
           trailing={undoButton}
         />
       )}
       {visitor && Boolean(detail) && (
-        <View className="h-px bg-divider opacity-40" />
+        <View
+          className={`h-px opacity-40 ${isLight ? 'bg-warning' : 'bg-surface'}`}
+        />
       )}
       {Boolean(detail) && (
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">

@@ -17,7 +17,7 @@ export default function ScanResults({ desk }) {
           key={newest.request.requestId}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
-          className="max-h-[60%] shrink-0 grow-0"
+          className="shrink grow-0"
           contentContainerClassName="gap-2 px-4 pb-4 pt-2"
         >
           <Appear key={newest.status}>

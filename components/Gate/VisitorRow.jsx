@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { formatVisitorName } from '../../utils/gateTexts';
-import { AppText, Avatar, Icon, Touchable } from '../common';
+import { AppText, Avatar, Touchable } from '../common';
 
 /** A visitor in a grouped list, with `badges` beside the name while they fit. */
 export default function VisitorRow({ visitor, detail, badges, onPress }) {
@@ -19,7 +19,6 @@ export default function VisitorRow({ visitor, detail, badges, onPress }) {
           {detail}
         </AppText>
       </View>
-      <Icon name="chevron-forward" size={18} color="textMuted" />
     </Touchable>
   );
 }

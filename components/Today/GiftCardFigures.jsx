@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { AppText, Card } from '../common';
 import { View } from 'react-native';
+import { AppText, Card } from '../common';
 import Figure from './Figure';
 
 export default function GiftCardFigures({ summary }) {

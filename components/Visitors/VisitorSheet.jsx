@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { formatTicketNumber, formatTime } from '../../utils/formatting';
 import { getManualAction } from '../../utils/gateRules';
 import { formatCardStatus } from '../../utils/gateTexts';
+import formatEraYear from '../../utils/japaneseEra';
 import {
   AppButton,
   AppText,
@@ -73,6 +74,9 @@ export default function VisitorSheet({ visitor, onConfirm, onDismiss }) {
           </AppText>
           <AppText variant="figure" maxFontSizeMultiplier={1.3}>
             {t('common.year', { year: birthYear })}
+          </AppText>
+          <AppText variant="secondary" color="textMuted">
+            {formatEraYear(birthYear)}
           </AppText>
         </View>
       )}

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildAccount, buildFair } from './factories';
 import renderApp, { queryCamera } from './renderApp';
 
@@ -101,8 +101,8 @@ export const buildTicketUpdate = (id = randomUUID()) => ({
   fairId: FAIR.id,
 });
 
-/** Launches the app as fair staff, on a day with FAIR alone. */
-export function renderDesk(replies, options) {
+/** Launches the app as fair staff, by default on a day with FAIR alone. */
+export function launchStaffApp(replies) {
   return renderApp({
     account: buildAccount({ role: 'fair_staff' }),
     replies: {
@@ -113,17 +113,18 @@ export function renderDesk(replies, options) {
       'GET /gate/scans': buildScanPage(),
       ...replies,
     },
-    ...options,
   });
 }
 
-export async function pressControl(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
+/** Launches the app, and waits until the gate is ready to scan. */
+export async function renderDesk(replies) {
+  const app = await launchStaffApp(replies);
+  await screen.findByTestId('camera', { includeHiddenElements: true });
+  return app;
 }
 
-export async function scanCode(data) {
-  await waitFor(() => expect(queryCamera()).not.toBeNull());
-  fireEvent(queryCamera(), 'barcodeScanned', { data });
+export function scanCode(data) {
+  return act(async () => fireEvent(queryCamera(), 'barcodeScanned', { data }));
 }
 
 /** Answers each request with the next of `replies`. */
