@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { reportUnreachable } from '../services/connectivity';
+import { pressButton } from './support/accountSteps';
 import { buildRefusal, TIMEOUT } from './support/createFakeServer';
 import {
   buildCompany,
@@ -8,7 +9,6 @@ import {
   buildReservation,
 } from './support/factories';
 import renderApp, { queryCamera } from './support/renderApp';
-import { pressButton } from './support/seekerJourney';
 
 const PREVIEW_ROUTE = 'POST /interviews/preview';
 const RECORD_ROUTE = 'POST /interviews';

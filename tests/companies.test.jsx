@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { reportUnreachable } from '../services/connectivity';
+import { pressButton } from './support/accountSteps';
 import { buildRefusal, TIMEOUT } from './support/createFakeServer';
 import { buildExhibit, buildPosition } from './support/exhibitors';
 import { buildFair } from './support/factories';
 import renderApp from './support/renderApp';
-import { pressButton } from './support/seekerJourney';
 
 const fair = buildFair();
 const nagara = buildExhibit({

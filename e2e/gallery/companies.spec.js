@@ -25,7 +25,7 @@ async function captureWithoutData(
   ).toBeVisible();
   await capture(phone, `${name}-skeleton`);
 
-  await stopStalling();
+  // Ending the stall here would release its request, and fill the cache.
   const stopFailing = await failRequests(phone, pattern);
   await phone.reload();
   await openScreen();
@@ -35,6 +35,7 @@ async function captureWithoutData(
   await setAirplaneMode(phone, true);
   await expect(getText(phone, texts.common.offlineBody)).toBeVisible();
   await capture(phone, `${name}-offline-no-cache`);
+  await stopStalling();
   await stopFailing();
   await setAirplaneMode(phone, false);
 }
