@@ -41,8 +41,7 @@ async function renderScanner(replies, options) {
       ...replies,
     },
   });
-  const scanButton = await screen.findByRole('button', { name: 'Scan booth' });
-  await act(async () => fireEvent.press(scanButton));
+  await pressButton('Scan booth');
   return app;
 }
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { reportUnreachable } from '../services/connectivity';
-import { pressButton } from './support/accountSteps';
+import { openTab, pressButton } from './support/accountSteps';
 import { buildRefusal, TIMEOUT } from './support/createFakeServer';
 import { buildExhibit, buildPosition } from './support/exhibitors';
 import { buildFair } from './support/factories';
@@ -36,7 +36,7 @@ async function renderCompanies(replies) {
       ...replies,
     },
   });
-  fireEvent.press(await screen.findByRole('tab', { name: 'Companies' }));
+  await openTab('Companies');
   return app;
 }
 
@@ -171,7 +171,7 @@ describe('a bookmark', () => {
         },
       },
     });
-    fireEvent.press(await screen.findByRole('tab', { name: 'My page' }));
+    await openTab('My page');
     await pressButton(/Bookmarks/);
 
     fireEvent.press(await findBookmarkToggle({ checked: true }));
