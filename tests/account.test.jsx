@@ -55,14 +55,19 @@ describe('notification settings', () => {
   }
 
   const pressReminderRow = () => pressText('Fair reminders');
-  const getReminderSwitch = () => screen.getByLabelText('Fair reminders');
+
+  function isReminderOn() {
+    // The native switch's state is `value` on iOS and `on` on Android.
+    const { value, on } = screen.getByLabelText('Fair reminders').props;
+    return value ?? on;
+  }
 
   test('a switch saves only its own setting', async () => {
     const { server } = await renderSettings();
 
     await pressReminderRow();
 
-    await waitFor(() => expect(getReminderSwitch()).not.toBeChecked());
+    await waitFor(() => expect(isReminderOn()).toBe(false));
     expect(server.listRequests('PATCH /me').map(({ body }) => body)).toEqual([
       { notifyReminders: false },
     ]);
@@ -74,7 +79,7 @@ describe('notification settings', () => {
     await pressReminderRow();
 
     await screen.findByText(/Too many tries/);
-    expect(getReminderSwitch()).toBeChecked();
+    expect(isReminderOn()).toBe(true);
   });
 
   test('allowing notifications removes the warning', async () => {

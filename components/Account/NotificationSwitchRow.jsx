@@ -45,7 +45,7 @@ export default function NotificationSwitchRow({ account, settingName }) {
       trailing={
         <View className="pointer-events-none">
           <Switch
-            aria-label={title}
+            accessibilityLabel={title}
             color={palette.accent}
             value={isOn}
             disabled={!isOnline}

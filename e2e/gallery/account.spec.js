@@ -27,6 +27,7 @@ defineGallery(
           : 'Engineer Fair Nagoya',
       date: getDateInDays(14),
     });
+    await scenario.query('UPDATE users SET email = $1', ['hanako@example.com']);
     await scenario.createTicket(seeker, fair);
     await scenario.grantPoints(seeker, 400);
     const phone = await openPhone(seeker);

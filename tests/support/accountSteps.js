@@ -1,26 +1,26 @@
 import { setTimeout } from 'node:timers/promises';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-// The tab view updates its state 32 ms after a switch, which must be inside `act`.
-const TAB_TRANSITION_MS = 50;
+// Tabs and sheets set state from a timer after a press, which must be inside `act`.
+const TRANSITION_MS = 60;
+
+async function pressElement(element) {
+  await act(async () => fireEvent.press(element));
+  await act(() => setTimeout(TRANSITION_MS));
+}
 
 export async function pressControl(role, name) {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
+  await pressElement(await screen.findByRole(role, { name }));
 }
 
-export async function openTab(name) {
-  await pressControl('tab', name);
-  await act(() => setTimeout(TAB_TRANSITION_MS));
-}
+export const openTab = name => pressControl('tab', name);
 
 export const pressButton = name => pressControl('button', name);
 
 /** Presses a sheet's button, which can share its name with the one that opened it. */
 export async function pressSheetButton(name) {
   await screen.findByRole('button', { name: 'Cancel' });
-  const button = screen.getAllByRole('button', { name }).at(-1);
-  await act(async () => fireEvent.press(button));
+  await pressElement(screen.getAllByRole('button', { name }).at(-1));
 }
 
 export async function typeText(label, text) {
