@@ -47,7 +47,7 @@ export default function Composer({ threadId }) {
           placeholder={t('chat.inputLabel')}
           value={draft.text}
           textAlignVertical="center"
-          className="min-h-touchTarget flex-1 rounded-sheet bg-background px-4 py-3"
+          className="min-h-touchTarget flex-1 rounded-sheet bg-background px-4 py-3.5"
           style={{ maxHeight: windowHeight * MAX_INPUT_HEIGHT_RATIO }}
           onChangeText={draft.changeText}
         />

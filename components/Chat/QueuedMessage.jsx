@@ -29,6 +29,9 @@ export default function QueuedMessage({ row, onPressRetryMark }) {
           <AppText variant="secondaryStrong" color="error" className="shrink">
             {markText}
           </AppText>
+          {refusalCode && (
+            <Icon name="chevron-forward" size={17} color="error" />
+          )}
         </Touchable>
       ) : (
         <AppText

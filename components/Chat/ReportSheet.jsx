@@ -5,6 +5,7 @@ import { useReportThreadMutation } from '../../hooks/threads';
 import { formatNumber } from '../../utils/formatting';
 import { countCodePoints } from '../../utils/text';
 import {
+  AppButton,
   AppText,
   ErrorCallout,
   FilterChip,
@@ -46,6 +47,12 @@ export default function ReportSheet({
         }
         loading={mutation.isPending}
         onPress={() => mutation.mutate(report, { onSuccess: handleSuccess })}
+      />
+      <AppButton
+        label={t('common.cancel')}
+        variant="text"
+        disabled={mutation.isPending}
+        onPress={onDismiss}
       />
     </>
   );

@@ -120,6 +120,7 @@ defineGallery('chat', async fixtures => {
   const sheet = phone.getByRole('dialog');
   const input = getField(phone, texts.chat.inputLabel);
   await expect(getText(phone, sample.conversation[3])).toBeVisible();
+  await input.fill(sample.reply);
   await capture(phone, 'chat');
 
   await input.fill(sample.offer.repeat(60).slice(0, 1003));
