@@ -43,7 +43,7 @@ export default function BoothScannerScreen({ navigation }) {
     >
       {scan.preview ? (
         <>
-          <View className="h-1/4">
+          <View className="h-1/5">
             <Viewfinder accent />
           </View>
           <InterviewSheet

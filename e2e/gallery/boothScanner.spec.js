@@ -32,10 +32,8 @@ defineGallery(
     const phone = await openPhone(visitor);
     await getButton(phone, texts.ticket.scanBooth).click();
 
-    await showCode(phone, codes[1]);
-    await expect(getButton(phone, texts.profileShare.send)).toBeVisible();
+    await scanUntilText(phone, codes[1], texts.profileShare.heading);
     await capture(phone, 'booth-scanner-confirm');
-    await hideCode(phone);
     await failRequests(phone, '**/interviews');
     await getButton(phone, texts.profileShare.send).click();
     await expect(getText(phone, texts.errors.internal_error)).toBeVisible();
