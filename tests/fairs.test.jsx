@@ -12,7 +12,6 @@ import {
 import {
   buildPoints,
   buildScheduledFair,
-  pressText,
   renderSeeker,
   storeReservation,
 } from './support/seekerJourney';
@@ -21,7 +20,7 @@ const queryButton = name => screen.queryByRole('button', { name });
 
 async function openFair(fair, options) {
   const app = await renderSeeker({ fairs: [fair], ...options });
-  await pressText(fair.title);
+  await pressButton(fair.title);
   return app;
 }
 
@@ -118,7 +117,7 @@ describe('fair detail', () => {
   test('leads to the Companies tab', async () => {
     await openFair(buildScheduledFair(5));
 
-    await pressText('View exhibitors');
+    await pressButton('View exhibitors');
 
     expect(
       await screen.findByRole('tab', { name: 'Companies', selected: true }),

@@ -6,7 +6,6 @@ import { buildFair, buildReservation } from './support/factories';
 import {
   buildScheduledFair,
   emitTicketUpdate,
-  pressText,
   renderSeeker,
 } from './support/seekerJourney';
 
@@ -31,7 +30,7 @@ async function openTicket(reservation) {
 async function openReservations(reservations) {
   await renderSeeker({ reservations });
   await openTab('My page');
-  await pressText('Reservations');
+  await pressButton('Reservations');
 }
 
 test('the ticket card renders without any provider', async () => {
@@ -137,7 +136,7 @@ test('a past fair opens from its reservation alone', async () => {
   const pastFair = buildScheduledFair(-30);
   await openReservations([buildReservation({ fair: pastFair })]);
 
-  await pressText(pastFair.title);
+  await pressButton(pastFair.title);
   await pressButton('Fair details');
 
   expect(await screen.findByText(pastFair.venueAddress)).toBeOnTheScreen();

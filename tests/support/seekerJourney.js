@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
 import { getJapanDate, toJapanTime } from '../../utils/japanTime';
+import { openTab } from './accountSteps';
 import { buildFair } from './factories';
 import renderApp from './renderApp';
 
@@ -32,8 +33,8 @@ export const buildPointEntry = overrides => ({
   ...overrides,
 });
 
-/** Launches the app as a seeker. Every fair has `exhibits` once it is published. */
-export function renderSeeker({
+/** Opens a seeker's Fairs tab. Every fair has `exhibits` once it is published. */
+export async function renderSeeker({
   fairs = [],
   reservations = [],
   exhibits = [],
@@ -48,7 +49,7 @@ export function renderSeeker({
       publishAt: fair.exhibitorsPublishAt,
     },
   ]);
-  return renderApp({
+  const app = await renderApp({
     ...options,
     replies: {
       'GET /fairs': { fairs },
@@ -57,6 +58,8 @@ export function renderSeeker({
       ...replies,
     },
   });
+  await openTab('Fairs');
+  return app;
 }
 
 /** Makes the fake server hold `reservation` as the seeker's only one. */
@@ -72,9 +75,4 @@ export function emitTicketUpdate({ server, socket }, reservation) {
   const { fair, ticketToken, ticketNumber, walkIn, createdAt, ...ticketState } =
     reservation;
   return act(async () => socket.emit('ticket:update', ticketState));
-}
-
-export async function pressText(text) {
-  const element = await screen.findByText(text);
-  await act(async () => fireEvent.press(element));
 }
