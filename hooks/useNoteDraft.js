@@ -23,6 +23,7 @@ export default function useNoteDraft({ threadId, note: savedNote, thread }) {
   function changeText(newText) {
     if (mutation.isError) mutation.reset();
     setDraft({
+      ...draft,
       text: newText,
       baseNote: hasConflict ? draft.baseNote : savedNote,
     });
@@ -33,17 +34,9 @@ export default function useNoteDraft({ threadId, note: savedNote, thread }) {
     setDraft({ text: mergeNotes(draft, savedNote), baseNote: savedNote });
   }
 
-  function saveNote(onSaved) {
-    mutation.mutate(
-      { note: text, previousNote: savedNote },
-      {
-        onSuccess: () => {
-          // Typing can continue during the request.
-          setDraft(current => current && { ...current, baseNote: text });
-          onSaved();
-        },
-      },
-    );
+  function saveNote(onSuccess) {
+    setDraft({ ...draft, sentNote: text });
+    mutation.mutate({ note: text, previousNote: savedNote }, { onSuccess });
   }
 
   return {

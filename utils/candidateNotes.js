@@ -1,14 +1,16 @@
 import apiRules from '../constants/apiRules.json';
 
-// A draft is `{ text, baseNote }`, where `baseNote` is the saved note that the
-// edit started from.
+// A draft is `{ text, baseNote, sentNote? }`. `baseNote` is the saved note that
+// the edit started from, and `sentNote` the text of its latest save request.
 
 export const MAX_NOTE_LENGTH =
   apiRules.requests.CandidateRequest.note.maxLength;
 
 /** True if saving `draft` would erase what someone else put in `savedNote`. */
-export function hasNoteConflict({ text, baseNote }, savedNote) {
-  return savedNote !== baseNote && !text.startsWith(savedNote);
+export function hasNoteConflict({ text, baseNote, sentNote }, savedNote) {
+  return (
+    ![baseNote, sentNote].includes(savedNote) && !text.startsWith(savedNote)
+  );
 }
 
 /** Appends `draft` to `savedNote`, without repeating a base that both kept. */
