@@ -35,10 +35,10 @@ describe('fair selection', () => {
 
   test('with two fairs today, scans go to the chosen one', async () => {
     const otherFair = buildFair({ title: 'Engineer Fair' });
-    const { server } = await launchStaffApp({
-      'GET /fairs': { fairs: [FAIR, otherFair] },
-      [SCAN]: buildCheckIn(),
-    });
+    const { server } = await launchStaffApp({ [SCAN]: buildCheckIn() }, [
+      FAIR,
+      otherFair,
+    ]);
 
     await pressButton(/Engineer Fair/);
     await scanCode('token');
@@ -52,7 +52,7 @@ describe('fair selection', () => {
       buildFair({ date: '2099-03-01', status: 'cancelled' }),
       buildFair({ date: '2099-03-10', title: 'Spring Fair' }),
     ];
-    await launchStaffApp({ 'GET /fairs': { fairs } });
+    await launchStaffApp({}, fairs);
 
     expect(
       await screen.findByText('The next one is Spring Fair on Tue, Mar 10.'),

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { openTab } from './accountSteps';
 import { buildAccount, buildFair } from './factories';
 import renderApp, { queryCamera } from './renderApp';
 
@@ -101,12 +102,24 @@ export const buildTicketUpdate = (id = randomUUID()) => ({
   fairId: FAIR.id,
 });
 
+/** A reply that the test sends later, with `resolve`. */
+export function createDeferredReply() {
+  let resolve;
+  const promise = new Promise(resolvePromise => {
+    resolve = resolvePromise;
+  });
+  return { promise, resolve };
+}
+
 /** Launches the app as fair staff, by default on a day with FAIR alone. */
-export function launchStaffApp(replies) {
-  return renderApp({
+export async function launchStaffApp(replies, fairs = [FAIR]) {
+  // The scanner sets state from a promise as it mounts. Holding back the fairs
+  // moves that past the end of the launch's `act`.
+  const fairsReply = createDeferredReply();
+  const app = await renderApp({
     account: buildAccount({ role: 'fair_staff' }),
     replies: {
-      'GET /fairs': { fairs: [FAIR] },
+      'GET /fairs': fairsReply.promise,
       'GET /gate/summary': buildSummary(),
       'GET /gate/visitors': buildVisitorPage(),
       'GET /gate/pending-handovers': buildVisitorPage(),
@@ -114,6 +127,9 @@ export function launchStaffApp(replies) {
       ...replies,
     },
   });
+  await openTab('Gate');
+  fairsReply.resolve({ fairs });
+  return app;
 }
 
 /** Launches the app, and waits until the gate is ready to scan. */
@@ -130,13 +146,4 @@ export function scanCode(data) {
 /** Answers each request with the next of `replies`. */
 export function createReplySequence(...replies) {
   return () => replies.shift();
-}
-
-/** A reply that the test sends later, with `resolve`. */
-export function createDeferredReply() {
-  let resolve;
-  const promise = new Promise(resolvePromise => {
-    resolve = resolvePromise;
-  });
-  return { promise, resolve };
 }
