@@ -36,6 +36,9 @@ def init_task_queue(app: Flask, settings: Settings) -> None:
         broker_transport_options={
             "global_keyprefix": f"{settings.redis_key_prefix}:",
             "max_retries": 0,
+            # Beat repeats every task, so none needs restoring; and restoring one
+            # while Redis is down crashes the worker.
+            "ack_emulation": False,
             **REDIS_TIMEOUTS,
         },
         imports=sorted({name.rpartition(".")[0] for name in INTERVAL_SECONDS_BY_TASK}),
