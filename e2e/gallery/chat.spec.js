@@ -14,6 +14,7 @@ import { failRequests, stallRequests } from '../support/network';
 const SAMPLES = {
   en: {
     fairTitle: 'Tokai Job-Change Fair, Winter',
+    venueName: 'Meieki Hall',
     staffNames: ['Kato, HR', 'Mori, Engineering'],
     companyNames: [
       'Nagara Systems',
@@ -34,6 +35,7 @@ const SAMPLES = {
   },
   ja: {
     fairTitle: '東海転職フェア 冬',
+    venueName: '名駅ホール',
     staffNames: ['人事部 加藤', '開発部 森'],
     companyNames: [
       '株式会社長良システムズ',
@@ -58,7 +60,10 @@ const SAMPLES = {
 const getTimeToday = time => `${getJapanDate()}T${time}:00+09:00`;
 
 async function createConversation(scenario, sample) {
-  const fair = await scenario.createFair({ title: sample.fairTitle });
+  const fair = await scenario.createFair({
+    title: sample.fairTitle,
+    venue_name: sample.venueName,
+  });
   const company = await scenario.createExhibitor(fair, {
     name: sample.companyNames[0],
     exhibit: { booth_no: 'A-15' },
