@@ -5,12 +5,12 @@ import {
   openTab,
   pressButton,
   pressSheetButton,
+  pressText,
   typeText,
 } from './support/accountSteps';
 import { buildRefusal, TIMEOUT } from './support/createFakeServer';
 import { buildAccount, buildReservation } from './support/factories';
 import renderApp from './support/renderApp';
-import { pressText } from './support/seekerJourney';
 
 const UNSENT_MESSAGE = { threadId: 'thread', text: 'Hello' };
 const IMAGE_FILE = { uri: 'file:///a.png', name: 'image', type: 'image/png' };

@@ -66,7 +66,9 @@ defineGallery(
     await capture(phone, 'notification-settings');
 
     await setAirplaneMode(phone, true);
-    await expect(getText(phone, texts.common.offlineBanner)).toBeVisible();
+    await expect(
+      getText(phone, texts.common.offlineBanner).last(),
+    ).toBeVisible();
     await capture(phone, 'notification-settings-offline');
     await goBack();
     await scrollTo(getButton(phone, texts.account.signOut));
@@ -115,7 +117,7 @@ defineGallery(
       },
     );
     const recruiter = await scenario.createCompanyStaff(company, {
-      email: 'sato@nagara.example.com',
+      email: 'megumi.sato@example.com',
       display_name: language === 'ja' ? '佐藤 恵' : 'Megumi Sato',
     });
     const phone = await openPhone(recruiter);
@@ -136,7 +138,9 @@ defineGallery(
     await capture(phone, 'staff-account-logo');
 
     await setAirplaneMode(phone, true);
-    await expect(getText(phone, texts.common.offlineBanner)).toBeVisible();
+    await expect(
+      getText(phone, texts.common.offlineBanner).last(),
+    ).toBeVisible();
     await capture(phone, 'staff-account-offline');
 
     const deskPhone = await openPhone(

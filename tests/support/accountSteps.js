@@ -2,7 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 // Tabs and sheets set state from a timer after a press, which must be inside `act`.
-const TRANSITION_MS = 60;
+const TRANSITION_MS = 300;
 
 async function pressElement(element) {
   await act(async () => fireEvent.press(element));
@@ -26,4 +26,8 @@ export async function pressSheetButton(name) {
 export async function typeText(label, text) {
   const input = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(input, text));
+}
+
+export async function pressText(text) {
+  await pressElement(await screen.findByText(text));
 }
