@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { MAX_NOTE_LENGTH } from '../utils/candidateNotes';
 import { pressControl } from './support/accountSteps';
 import {
@@ -92,7 +92,8 @@ test('text typed during a save stays unsaved in the field', async () => {
 
   await screen.findByText('Note saved');
   expect(getNoteField()).toHaveDisplayValue('Call on Tuesday');
-  expect(screen.getByRole('button', { name: 'Save note' })).toBeEnabled();
+  const saveButton = screen.getByRole('button', { name: 'Save note' });
+  await waitFor(() => expect(saveButton).toBeEnabled());
 });
 
 test('a note over the limit cannot be saved', async () => {
