@@ -17,7 +17,7 @@ export default function FairChoice({ fairs, onChoose }) {
         >
           {t('staffFair.chooseTitle')}
         </AppText>
-        <AppText color="textMutedInverse" className="pr-10">
+        <AppText color="textMutedInverse" className="pr-16">
           {t('staffFair.chooseBody')}
         </AppText>
       </HeaderCard>

@@ -50,7 +50,7 @@ export default function GateScanner({ fair }) {
       <View className="flex-1 justify-end">
         {/* Out of the flow, so that the aim stays put as results come and go. */}
         <View
-          className={`absolute inset-x-0 top-0 ${desk.handover ? 'h-1/3' : 'h-[62%]'}`}
+          className={`absolute inset-x-0 top-0 ${desk.handover ? 'h-1/3' : 'h-[55%]'}`}
         >
           <Viewfinder accent={isExit} />
         </View>
