@@ -2,7 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 // Tabs and sheets set state from a timer after a press, which must be inside `act`.
-const TRANSITION_MS = 300;
+const TRANSITION_MS = 60;
 
 async function pressElement(element) {
   await act(async () => fireEvent.press(element));
