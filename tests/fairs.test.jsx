@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { Animated } from 'react-native';
 import { reportUnreachable } from '../services/connectivity';
 import { pressButton } from './support/accountSteps';
 import { buildRefusal, TIMEOUT } from './support/createFakeServer';
@@ -15,6 +16,11 @@ import {
   renderSeeker,
   storeReservation,
 } from './support/seekerJourney';
+
+// On Android a toast's spring runs in JavaScript, and would render outside `act`.
+jest.spyOn(Animated, 'spring').mockImplementation((value, { toValue }) => ({
+  start: () => value.setValue(toValue),
+}));
 
 const queryButton = name => screen.queryByRole('button', { name });
 
