@@ -20,12 +20,15 @@ for key in client.scan_iter(f"*{settings.redis_key_prefix}*"):
     client.delete(key)
 `;
 
-async function findFreePort() {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address();
-  server.close();
-  return port;
+/** Holds all the ports at once, so that they differ. */
+async function findFreePorts(portCount) {
+  const servers = Array.from({ length: portCount }, () =>
+    createServer().listen(0, '127.0.0.1'),
+  );
+  await Promise.all(servers.map(server => once(server, 'listening')));
+  const ports = servers.map(server => server.address().port);
+  servers.forEach(server => server.close());
+  return ports;
 }
 
 function getDatabaseUrl(databaseName) {
@@ -58,8 +61,7 @@ async function dropDatabase(databaseName) {
  */
 export default async function startBackend() {
   const name = `meguri_test_${randomBytes(4).toString('hex')}`;
-  const apiPort = await findFreePort();
-  const appPort = await findFreePort();
+  const [apiPort, appPort, mailPort] = await findFreePorts(3);
   const apiUrl = `http://127.0.0.1:${apiPort}`;
   const appUrl = process.env.E2E_APP_URL ?? `http://127.0.0.1:${appPort}`;
   const options = {
@@ -68,7 +70,7 @@ export default async function startBackend() {
       ...process.env,
       DATABASE_URL: getDatabaseUrl(name),
       REDIS_KEY_PREFIX: name,
-      MAIL_PORT: await findFreePort(),
+      MAIL_PORT: mailPort,
       UPLOAD_DIRECTORY: mkdtempSync(path.join(tmpdir(), name)),
     },
   };
