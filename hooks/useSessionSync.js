@@ -1,15 +1,14 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectRole, sessionStarted } from '../redux/sessionSlice';
+import { clearQueryCache, restartQueries } from '../services/queryClient';
 import { useAccountQuery, useUpdateAccountMutation } from './account';
 import useIsOnline from './useIsOnline';
 import useSocketEvent from './useSocketEvent';
 
 /** Keeps a signed-in app and the server in agreement, for every role. */
 export default function useSessionSync() {
-  const queryClient = useQueryClient();
   const dispatch = useDispatch();
   const role = useSelector(selectRole);
   const isOnline = useIsOnline();
@@ -18,11 +17,12 @@ export default function useSessionSync() {
   const { mutate: updateAccount } = useUpdateAccountMutation();
 
   // Events are not replayed, so REST fills the gap after each connection.
-  useSocketEvent('connect', () => queryClient.invalidateQueries());
+  useSocketEvent('connect', () => restartQueries());
 
-  // An organizer can change a user's role.
+  // An organizer can change a user's role, which ends access to the cached data.
   useEffect(() => {
     if (account && role && account.role !== role) {
+      clearQueryCache();
       dispatch(sessionStarted({ userId: account.id, role: account.role }));
     }
   }, [account, role, dispatch]);

@@ -1,5 +1,5 @@
 import { getContiguousSequence, mergeMessages } from '../utils/messages';
-import { queryClient } from './queryClient';
+import { queryClient, restartQueries } from './queryClient';
 import queryKeys from './queryKeys';
 import { fetchMessages } from './threads';
 
@@ -17,12 +17,6 @@ function updateMessages(threadId, updateList) {
   const queryKey = queryKeys.messages(threadId);
   if (!queryClient.getQueryState(queryKey)) return;
   queryClient.setQueryData(queryKey, updateList(getCachedMessages(threadId)));
-}
-
-/** Unlike a plain invalidation, this also replaces a first fetch in flight. */
-export async function restartQuery(queryKey) {
-  await queryClient.cancelQueries({ queryKey });
-  await queryClient.invalidateQueries({ queryKey });
 }
 
 async function fetchMessagesAfter(threadId, sequence, cursor) {
@@ -68,7 +62,7 @@ export function clearMessages(threadId) {
 
 function fillGapThrough(threadId, sequence) {
   if (getContiguousSequence(getCachedMessages(threadId)) < sequence) {
-    restartQuery(queryKeys.messages(threadId));
+    restartQueries(queryKeys.messages(threadId));
   }
 }
 
@@ -93,15 +87,15 @@ export function storeThread(thread) {
     queryClient.setQueryData(queryKey, thread);
   }
   // A reply that is still in flight could predate this state.
-  if (state?.fetchStatus === 'fetching') restartQuery(queryKey);
+  if (state?.fetchStatus === 'fetching') restartQueries(queryKey);
 
   if (thread.closed) clearMessages(thread.id);
   else fillGapThrough(thread.id, thread.lastSequence);
 
   // The only activity other than a message is the sharing of a profile.
   if (thread.lastActivityAt !== thread.lastMessage?.sentAt) {
-    restartQuery(queryKeys.shares(thread.id));
+    restartQueries(queryKeys.shares(thread.id));
   }
-  restartQuery(queryKeys.threads);
-  restartQuery(queryKeys.unread);
+  restartQueries(queryKeys.threads);
+  restartQueries(queryKeys.unread);
 }

@@ -60,3 +60,12 @@ export async function clearQueryCache() {
   queryClient.clear();
   await AsyncStorage.multiRemove(await listStorageKeys());
 }
+
+/**
+ * Refetches the queries under `queryKey`, or all without one. Unlike a plain
+ * invalidation, it also replaces a first fetch in flight, which may be outdated.
+ */
+export async function restartQueries(queryKey) {
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey });
+}
