@@ -40,7 +40,7 @@ export function formatExitTime({ exitedAt }) {
   return i18next.t('gate.exitedAt', { time: formatTime(exitedAt) });
 }
 
-export function formatCheckInTime({ checkedInAt }) {
+function formatCheckInTime({ checkedInAt }) {
   return i18next.t('gate.checkedInAt', { time: formatTime(checkedInAt) });
 }
 
@@ -114,13 +114,13 @@ export function describeAttempt(attempt) {
   if (request.mode === 'exit') {
     return {
       outcome: 'success',
-      title: t('ticketStatuses.exited'),
+      title: t('gate.accepted.exit'),
       detail: formatCardStatus(visitor),
     };
   }
   return {
     outcome: 'success',
-    title: t('ticketStatuses.checked_in'),
+    title: t('gate.accepted.check_in'),
     detail: t(visitor.walkIn ? 'gate.walkIn' : 'gate.withReservation'),
   };
 }

@@ -124,7 +124,7 @@ defineGallery('gate check-in', async fixtures => {
   await captureOn(texts.gate.prompts.check_in.title, 'gate-ready');
 
   await showTicket(phone, await reserveTicket(scenario, fair, PEOPLE[0]));
-  await captureOn(texts.ticketStatuses.checked_in, 'gate');
+  await captureOn(texts.gate.accepted.check_in, 'gate');
 
   await getButton(phone, texts.gate.undo).click();
   await captureOn(texts.undoScan.check_in.title, 'gate-undo');
@@ -192,7 +192,7 @@ defineGallery('gate exit and recent scans', async fixtures => {
 
   await scenario.scanAtGate(ticket, 'check_in', staff);
   await getButton(phone, texts.recentScans.title).click();
-  await captureOn(texts.ticketStatuses.checked_in, 'recent-scans');
+  await captureOn(texts.gate.accepted.check_in, 'recent-scans');
 });
 
 defineGallery('gate fair selection', async fixtures => {
