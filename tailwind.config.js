@@ -1,3 +1,4 @@
+const path = require('node:path');
 const nativewindPreset = require('nativewind/preset');
 const { controlHeights, palette, radii } = require('./constants/theme');
 
@@ -7,10 +8,9 @@ const convertToPixels = tokens =>
   );
 
 module.exports = {
-  content: {
-    relative: true,
-    files: ['./App.jsx', './{screens,components,navigation}/**/*.{js,jsx}'],
-  },
+  content: ['App.jsx', '{screens,components,navigation}/**/*.{js,jsx}'].map(
+    pattern => path.join(__dirname, pattern),
+  ),
   presets: [nativewindPreset],
   darkMode: 'class',
   theme: {

@@ -43,7 +43,9 @@ const server = concurrently(
   { cwd: 'server', prefixColors: 'auto', killOthersOn: ['failure', 'success'] },
 );
 // Expo keeps the terminal, which it needs for its QR code and key commands.
-const expo = spawn('expo', ['start', 'dev'], {
+// NativeWind gives a phone its styles only if `cwd` is the Expo project root.
+const expo = spawn('expo', ['start'], {
+  cwd: 'dev',
   stdio: 'inherit',
   env: { ...process.env, EXPO_NO_METRO_LAZY: '1' },
 });
