@@ -4,7 +4,7 @@ import globals from 'globals';
 
 const TOOLING_FILES = [
   '*.config.{js,mjs}',
-  '{benchmarks,dev,e2e,scripts,tests}/**',
+  '{benchmarks,dev,e2e,plugins,scripts,tests}/**',
 ];
 
 export default [
