@@ -59,6 +59,7 @@ export default function ReportSheet({
 
   return (
     <Sheet
+      endsWithInput
       title={t('chat.report.title')}
       footer={footer}
       onDismiss={mutation.isPending ? undefined : onDismiss}
