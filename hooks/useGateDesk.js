@@ -39,7 +39,11 @@ export default function useGateDesk(fairId) {
   }
 
   function openHandover(handover) {
-    setHandovers(current => [...current, handover]);
+    const isSameExit = ({ visitor }) =>
+      visitor.exitScanId === handover.visitor.exitScanId;
+    setHandovers(current =>
+      current.some(isSameExit) ? current : [...current, handover],
+    );
   }
 
   function replaceWithHandover(attempt) {

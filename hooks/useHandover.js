@@ -7,7 +7,8 @@ import {
 
 /** The live state of an exited visitor's cards, and the two writes on that exit. */
 export default function useHandover(exitedVisitor) {
-  const { data: latestVisitor } = useVisitorQuery(exitedVisitor);
+  const { data: latestVisitor, isError: isUnverified } =
+    useVisitorQuery(exitedVisitor);
   const handOver = useHandOverMutation();
   const undo = useUndoScanMutation();
   const isBusy = [handOver, undo].some(
@@ -25,5 +26,13 @@ export default function useHandover(exitedVisitor) {
       : getHandoverStatus(exitedVisitor.exitScanId, visitor);
   const lastWrite = undo.submittedAt > handOver.submittedAt ? undo : handOver;
 
-  return { visitor, status, isBusy, error: lastWrite.error, handOver, undo };
+  return {
+    visitor,
+    status,
+    isUnverified,
+    isBusy,
+    error: lastWrite.error,
+    handOver,
+    undo,
+  };
 }

@@ -29,7 +29,7 @@ export default function HandoverSheet({
   const { t } = useTranslation();
   const { haptics } = useAdapters();
   const isOnline = useIsOnline();
-  const { visitor, status, isBusy, error, handOver, undo } =
+  const { visitor, status, isUnverified, isBusy, error, handOver, undo } =
     useHandover(exitedVisitor);
   const { exitScanId, cardsDue } = exitedVisitor;
   const name = formatVisitorName(visitor);
@@ -112,7 +112,11 @@ export default function HandoverSheet({
         <Callout
           tone="warning"
           icon="warning"
-          text={t(isOnline ? 'errors.already_exited' : 'handover.unverified')}
+          text={t(
+            isOnline && !isUnverified
+              ? 'errors.already_exited'
+              : 'handover.unverified',
+          )}
         />
       )}
       <HandoverPanel status={status} visitor={visitor} />
