@@ -1,4 +1,5 @@
 import { useQueries, useQueryClient } from '@tanstack/react-query';
+import { restartQueries } from '../services/queryClient';
 import queryKeys from '../services/queryKeys';
 import { getJapanDate } from '../utils/japanTime';
 import { groupReservations } from '../utils/tickets';
@@ -40,7 +41,7 @@ export default function useTicketSync() {
         },
     );
     [queryKeys.reservations, queryKeys.fairs, queryKeys.points].forEach(
-      queryKey => queryClient.invalidateQueries({ queryKey }),
+      restartQueries,
     );
   });
 }

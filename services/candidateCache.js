@@ -84,7 +84,7 @@ export function saveCandidate(threadId, changes) {
 }
 
 /** Stores the payload of a `thread:update` event. */
-export function storeThread({ company, ...thread }) {
+export function storeCandidateThread({ company, ...thread }) {
   const patchCandidate = candidate =>
     candidate?.threadId === thread.id ? { ...candidate, thread } : candidate;
   queryClient.setQueryData(queryKeys.candidate(thread.id), patchCandidate);
