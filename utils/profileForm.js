@@ -1,7 +1,7 @@
 import { array, object, string } from 'yup';
 import apiRules from '../constants/apiRules.json';
 import { createTextSchema, createYearsSchema } from './formFields';
-import { toJapanTime } from './japanTime';
+import { getJapanYear } from './japanTime';
 import { convertToKatakana, countCodePoints } from './text';
 
 const { ProfileRequest } = apiRules.requests;
@@ -10,8 +10,7 @@ export const profileLimits = {
   ...ProfileRequest,
   birthYear: {
     minimum: ProfileRequest.birthYear.minimum,
-    maximum:
-      toJapanTime().getFullYear() - ProfileRequest.birthYear['x-minimum-age'],
+    maximum: getJapanYear() - ProfileRequest.birthYear['x-minimum-age'],
   },
 };
 
@@ -104,10 +103,16 @@ export function measureProgress(values) {
     name === 'skills'
       ? listSkills(values.skills).length > 0
       : values[name].trim() !== '';
-  const missingNames = REQUIRED_FIELD_NAMES.filter(name => !isFilled(name));
+  const emptyNames = FIELD_NAMES.filter(name => !isFilled(name));
+  const filledCount = FIELD_NAMES.length - emptyNames.length;
   return {
-    ratio: FIELD_NAMES.filter(isFilled).length / FIELD_NAMES.length,
-    missingRequiredCount: missingNames.length,
+    ratio: filledCount / FIELD_NAMES.length,
+    filledCount,
+    fieldCount: FIELD_NAMES.length,
+    emptyNames,
+    missingRequiredCount: emptyNames.filter(name =>
+      REQUIRED_FIELD_NAMES.includes(name),
+    ).length,
   };
 }
 

@@ -2,16 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import routes from '../../navigation/routes';
-import describeProfile from '../../utils/describeProfile';
+import { buildFormValues, measureProgress } from '../../utils/profileForm';
 import { AppButton, AppText, Badge, Card, ProgressBar } from '../common';
 
 export default function ProfileCompleteness({ profile }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const fields = describeProfile(profile);
-  const emptyFields = fields.filter(({ value }) => value === null);
-  const filledCount = fields.length - emptyFields.length;
-  const isComplete = emptyFields.length === 0;
+  const { ratio, filledCount, fieldCount, emptyNames } = measureProgress(
+    buildFormValues(profile),
+  );
+  const isComplete = emptyNames.length === 0;
 
   return (
     <Card className="gap-3">
@@ -20,14 +20,11 @@ export default function ProfileCompleteness({ profile }) {
           {t('reservationConfirm.profile')}
         </AppText>
         <AppText variant="secondary" color="textMuted">
-          {t('reservationConfirm.filled', {
-            filledCount,
-            fieldCount: fields.length,
-          })}
+          {t('reservationConfirm.filled', { filledCount, fieldCount })}
         </AppText>
       </View>
       <ProgressBar
-        progress={filledCount / fields.length}
+        progress={ratio}
         label={t('reservationConfirm.completeness')}
       />
       <AppText variant="secondary" color="textMuted">
@@ -39,8 +36,8 @@ export default function ProfileCompleteness({ profile }) {
       </AppText>
       {!isComplete && (
         <View className="flex-row flex-wrap gap-1.5">
-          {emptyFields.map(({ label }) => (
-            <Badge key={label} label={label} />
+          {emptyNames.map(name => (
+            <Badge key={name} label={t(`profileFields.${name}`)} />
           ))}
         </View>
       )}
