@@ -1,11 +1,9 @@
+import { parseJapanTime } from './japanTime';
+
 const BUCKET_MS = 30 * 60 * 1000;
 
 function getBucketStart(time) {
   return Math.floor(time / BUCKET_MS) * BUCKET_MS;
-}
-
-function parseFairTime(fair, timeOfDay) {
-  return Date.parse(`${fair.date}T${timeOfDay}:00+09:00`);
 }
 
 /**
@@ -18,8 +16,8 @@ export function buildArrivalBuckets(arrivals, fair) {
     arrivals.map(({ startsAt, count }) => [Date.parse(startsAt), count]),
   );
   const startTimes = [
-    getBucketStart(parseFairTime(fair, fair.openAt)),
-    getBucketStart(parseFairTime(fair, fair.closeAt) - 1),
+    getBucketStart(parseJapanTime(fair.date, fair.openAt)),
+    getBucketStart(parseJapanTime(fair.date, fair.closeAt) - 1),
     ...countByStartTime.keys(),
   ];
   const firstTime = Math.min(...startTimes);

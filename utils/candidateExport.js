@@ -1,17 +1,17 @@
-import { format } from 'date-fns/format';
 import i18next from 'i18next';
 import Papa from 'papaparse';
 import { getSource } from './candidates';
-import { getJapanDate, toJapanTime } from './japanTime';
+import { getJapanDate, getJapanTime } from './japanTime';
 
 // Without it, Japanese Excel reads the file as Shift_JIS.
 const BYTE_ORDER_MARK = '\uFEFF';
 // Papa Parse's own pattern misses full-width forms and multi-line cells.
 const FORMULA_START = /^[\t\r]|^\s*[=+\-@＝＋－−＠]/;
-const EXCEL_TIMESTAMP_PATTERN = 'yyyy/MM/dd HH:mm';
 
+/** Returns `yyyy/MM/dd HH:mm`, which Excel reads as a date. */
 function formatTimestamp(timestamp) {
-  return format(toJapanTime(timestamp), EXCEL_TIMESTAMP_PATTERN);
+  const date = getJapanDate(timestamp).replace(/-/g, '/');
+  return `${date} ${getJapanTime(timestamp)}`;
 }
 
 /** Years stay numbers, so that Excel can sort by them. */

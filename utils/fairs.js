@@ -4,7 +4,8 @@ import {
   countDaysBetween,
   getJapanDate,
   getMillisecondsUntilTomorrow,
-  toJapanTime,
+  isCurrentYear,
+  parseJapanTime,
 } from './japanTime';
 
 // The server's clock decides. The later delays cover a phone clock that is fast.
@@ -19,16 +20,11 @@ export function isIssuingTickets(fair) {
   return ['scheduled', 'open'].includes(getFairStatus(fair));
 }
 
-function getTimestamp(date, time) {
-  const [hours, minutes] = time.split(':').map(Number);
-  return toJapanTime(date).setHours(hours, minutes);
-}
-
 /** The timestamps at which the server will describe `fair` differently. */
 export function listChangeTimes(fair) {
   return [
-    fair.status === 'scheduled' && getTimestamp(fair.date, fair.openAt),
-    fair.status === 'open' && getTimestamp(fair.date, fair.closeAt),
+    fair.status === 'scheduled' && parseJapanTime(fair.date, fair.openAt),
+    fair.status === 'open' && parseJapanTime(fair.date, fair.closeAt),
     !fair.exhibitorsPublished && Date.parse(fair.exhibitorsPublishAt),
   ].filter(Boolean);
 }
@@ -44,10 +40,9 @@ export function getRefetchDelay(changeTimes) {
 }
 
 export function formatSchedule(fair) {
-  const isThisYear = fair.date.slice(0, 4) === getJapanDate().slice(0, 4);
   const date = formatDate(
     fair.date,
-    isThisYear ? 'weekdayMonthDay' : 'weekdayYearMonthDay',
+    isCurrentYear(fair.date) ? 'weekdayMonthDay' : 'weekdayYearMonthDay',
   );
   return joinDetails(date, formatHours(fair));
 }

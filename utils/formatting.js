@@ -1,27 +1,32 @@
 import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { ja } from 'date-fns/locale/ja';
+import { parseISO } from 'date-fns/parseISO';
 import i18next from 'i18next';
-import { countDaysBetween, getJapanDate, toJapanTime } from './japanTime';
+import {
+  countDaysBetween,
+  getJapanDate,
+  getJapanTime,
+  isCurrentYear,
+} from './japanTime';
 
 const DATE_LOCALES = { en: enUS, ja };
 
-/** Formats in Japan time. `patternName` is a key of `dateFormats` in locales/. */
+/** Formats the date in Japan. `patternName` is a key of `dateFormats` in locales/. */
 export function formatDate(value, patternName) {
-  return format(toJapanTime(value), i18next.t(`dateFormats.${patternName}`), {
+  const date = parseISO(getJapanDate(value));
+  return format(date, i18next.t(`dateFormats.${patternName}`), {
     locale: DATE_LOCALES[i18next.language],
   });
 }
 
 export function formatTime(timestamp) {
-  return formatDate(timestamp, 'time');
+  return getJapanTime(timestamp).replace(/^0/, '');
 }
 
 /** A date with its year, unless that is the current year. */
 export function formatShortDate(value) {
-  const isThisYear =
-    toJapanTime(value).getFullYear() === toJapanTime().getFullYear();
-  return formatDate(value, isThisYear ? 'monthDay' : 'yearMonthDay');
+  return formatDate(value, isCurrentYear(value) ? 'monthDay' : 'yearMonthDay');
 }
 
 /** For list rows: the time today, the weekday this week, or else the date. */

@@ -1,22 +1,34 @@
-import { TZDate } from '@date-fns/tz';
-import { addDays } from 'date-fns/addDays';
-import { format } from 'date-fns/format';
-import { startOfDay } from 'date-fns/startOfDay';
+// Japan has one fixed offset, so this is arithmetic. Time zone libraries call
+// Intl for every date, which is slow on Hermes.
+const MILLISECONDS_PER_HOUR = 60 * 60 * 1000;
+const MILLISECONDS_PER_DAY = 24 * MILLISECONDS_PER_HOUR;
+const JAPAN_OFFSET_MS = 9 * MILLISECONDS_PER_HOUR;
 
-// An offset, not a zone name: names need Intl support that Hermes may lack.
-const JAPAN_OFFSET = '+09:00';
-const MILLISECONDS_PER_DAY = 24 * 60 * 60 * 1000;
-
-/** Accepts a timestamp, or a `yyyy-MM-dd` date, which is a date in Japan. */
-export function toJapanTime(value = Date.now()) {
-  const isDateOnly = /^\d{4}-\d{2}-\d{2}$/.test(value);
-  const timestamp = isDateOnly ? `${value}T00:00:00${JAPAN_OFFSET}` : value;
-  return new TZDate(new Date(timestamp), JAPAN_OFFSET);
+/** A Date whose UTC fields are the date and time in Japan at `value`. */
+function addJapanOffset(value) {
+  return new Date(new Date(value).getTime() + JAPAN_OFFSET_MS);
 }
 
-/** @returns {string} The date in Japan at `value`, as `yyyy-MM-dd`. */
+/**
+ * `value` is a timestamp, or a `yyyy-MM-dd` date, which is returned unchanged.
+ * @returns {string} The date in Japan at `value`, as `yyyy-MM-dd`.
+ */
 export function getJapanDate(value = Date.now()) {
-  return format(toJapanTime(value), 'yyyy-MM-dd');
+  return addJapanOffset(value).toISOString().slice(0, 10);
+}
+
+export function getJapanYear(value = Date.now()) {
+  return addJapanOffset(value).getUTCFullYear();
+}
+
+/** @returns {string} The time of day in Japan at `timestamp`, as `HH:mm`. */
+export function getJapanTime(timestamp) {
+  return addJapanOffset(timestamp).toISOString().slice(11, 16);
+}
+
+/** The timestamp of a `yyyy-MM-dd` date and an `HH:mm` time in Japan. */
+export function parseJapanTime(date, time) {
+  return Date.parse(`${date}T${time}:00+09:00`);
 }
 
 /** Both arguments are `yyyy-MM-dd` dates. */
@@ -25,5 +37,10 @@ export function countDaysBetween(startDate, endDate) {
 }
 
 export function getMillisecondsUntilTomorrow() {
-  return startOfDay(addDays(toJapanTime(), 1)) - Date.now();
+  const startOfToday = parseJapanTime(getJapanDate(), '00:00');
+  return startOfToday + MILLISECONDS_PER_DAY - Date.now();
+}
+
+export function isCurrentYear(value) {
+  return getJapanYear(value) === getJapanYear();
 }

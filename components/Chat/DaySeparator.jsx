@@ -1,16 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { formatDate } from '../../utils/formatting';
-import { countDaysBetween } from '../../utils/japanTime';
+import { countDaysBetween, isCurrentYear } from '../../utils/japanTime';
 import { AppText } from '../common';
 
 /** `date` and `today` are `yyyy-MM-dd` dates. */
 export default function DaySeparator({ date, today }) {
   const { t } = useTranslation();
   const relativeLabels = [t('common.today'), t('common.yesterday')];
-  const isThisYear = date.slice(0, 4) === today.slice(0, 4);
   const label =
     relativeLabels[countDaysBetween(date, today)] ??
-    formatDate(date, isThisYear ? 'weekdayMonthDay' : 'yearMonthDay');
+    formatDate(date, isCurrentYear(date) ? 'weekdayMonthDay' : 'yearMonthDay');
 
   return (
     <AppText
