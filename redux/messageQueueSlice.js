@@ -83,6 +83,7 @@ const messageQueueSlice = createSlice({
           ),
       ),
     selectDraft: (state, threadId) => state.draftsByThreadId[threadId] ?? '',
+    selectHasDraft: state => Object.keys(state.draftsByThreadId).length > 0,
   },
 });
 
@@ -101,5 +102,6 @@ export const {
   selectThreadQueue,
   selectNextMessage,
   selectDraft,
+  selectHasDraft,
 } = messageQueueSlice.selectors;
 export default messageQueueSlice;

@@ -40,10 +40,6 @@ export function setSocketToken(token) {
   syncConnection();
 }
 
-export function isSocketConnected() {
-  return socket.connected;
-}
-
 /** @returns {() => void} A function that removes the listener. */
 export function subscribeToEvent(eventName, listener) {
   socket.on(eventName, listener);

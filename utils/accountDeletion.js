@@ -1,3 +1,4 @@
+import { countPendingCards } from './gateRules';
 import { getJapanDate } from './japanTime';
 
 const OPEN_STATUSES = ['reserved', 'checked_in'];
@@ -12,7 +13,7 @@ export function listOpenTickets(reservations) {
 
 export function countUncollectedCards(reservations) {
   return reservations.reduce(
-    (total, { cardsDue, cardsGiven }) => total + cardsDue - cardsGiven,
+    (total, reservation) => total + countPendingCards(reservation),
     0,
   );
 }

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { useSignOutMutation } from '../../hooks/account';
-import { selectQueuedMessages } from '../../redux/messageQueueSlice';
+import {
+  selectHasDraft,
+  selectQueuedMessages,
+} from '../../redux/messageQueueSlice';
 import { Callout, ConfirmSheet } from '../common';
-
-const selectHasDraft = state =>
-  Object.values(state.messageQueue.draftsByThreadId).some(Boolean);
 
 export default function SignOutSheet({ email, onDismiss }) {
   const { t } = useTranslation();

@@ -1,6 +1,4 @@
-import { View } from 'react-native';
-import { Icon } from '../common';
-import TONES from '../common/tones';
+import { ToneIcon } from '../common';
 
 const MESSAGE_STYLE = { icon: 'chatbubbles', tone: 'info' };
 
@@ -12,13 +10,5 @@ const STYLE_BY_KIND = {
 };
 
 export default function NoticeIcon({ kind }) {
-  const { icon, tone } = STYLE_BY_KIND[kind] ?? MESSAGE_STYLE;
-  const { className, color } = TONES[tone];
-  return (
-    <View
-      className={`h-10 w-10 items-center justify-center rounded-full ${className}`}
-    >
-      <Icon name={icon} color={color} />
-    </View>
-  );
+  return <ToneIcon {...(STYLE_BY_KIND[kind] ?? MESSAGE_STYLE)} />;
 }

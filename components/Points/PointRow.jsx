@@ -1,7 +1,5 @@
-import { View } from 'react-native';
 import { formatSignedNumber } from '../../utils/formatting';
-import { AppText, Icon, ListRow } from '../common';
-import TONES from '../common/tones';
+import { AppText, ListRow, ToneIcon } from '../common';
 
 const STYLE_BY_REASON = {
   reserved_visit: { icon: 'ticket', tone: 'success' },
@@ -10,20 +8,12 @@ const STYLE_BY_REASON = {
 };
 
 export default function PointRow({ reason, points, title, subtitle }) {
-  const { icon, tone } = STYLE_BY_REASON[reason];
-  const { className, color } = TONES[tone];
   return (
     <ListRow
       accessible
       title={title}
       subtitle={subtitle}
-      leading={
-        <View
-          className={`h-10 w-10 items-center justify-center rounded-full ${className}`}
-        >
-          <Icon name={icon} color={color} />
-        </View>
-      }
+      leading={<ToneIcon {...STYLE_BY_REASON[reason]} />}
       trailing={
         <AppText
           variant="rowTitle"

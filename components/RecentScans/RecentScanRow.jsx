@@ -7,7 +7,7 @@ import {
   formatRefusal,
   formatVisitorName,
 } from '../../utils/gateTexts';
-import { AppButton, AppText, Icon } from '../common';
+import { AppButton, AppText, ToneIcon } from '../common';
 import TONES from '../common/tones';
 
 function describeRecord({ mode, refusalCode, undone, visitor }, t) {
@@ -33,18 +33,14 @@ function describeRecord({ mode, refusalCode, undone, visitor }, t) {
 export default function RecentScanRow({ record, onUndo }) {
   const { t } = useTranslation();
   const { tone, icon, result } = describeRecord(record, t);
-  const { className, color } = TONES[tone];
+  const { color } = TONES[tone];
   const name = record.visitor
     ? formatVisitorName(record.visitor)
     : t('recentScans.unknownCode');
 
   return (
     <View className="flex-row items-center gap-3 py-3">
-      <View
-        className={`h-10 w-10 items-center justify-center rounded-full ${className}`}
-      >
-        <Icon name={icon} color={color} />
-      </View>
+      <ToneIcon icon={icon} tone={tone} />
       <View accessible className="flex-1">
         <AppText variant="rowTitle">{name}</AppText>
         <AppText variant="secondaryStrong" color={color}>

@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { countPendingCards } from '../../utils/gateRules';
 import { GiftCardPanel } from '../Points';
 
 /** The gift cards of an exited ticket: none, still to collect, or received. */
 export default function ExitSummary({ ticket }) {
   const { t } = useTranslation();
   const { cardsDue, cardsGiven } = ticket;
+  const pendingCount = countPendingCards(ticket);
 
   if (cardsDue === 0) {
     return (
@@ -15,10 +17,10 @@ export default function ExitSummary({ ticket }) {
       />
     );
   }
-  if (cardsGiven < cardsDue) {
+  if (pendingCount > 0) {
     return (
       <GiftCardPanel
-        title={t('ticket.cardsToCollect', { count: cardsDue - cardsGiven })}
+        title={t('ticket.cardsToCollect', { count: pendingCount })}
         body={t('ticket.collectAtDesk')}
       />
     );
