@@ -1,16 +1,21 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { messageQueued } from '../redux/messageQueueSlice';
 import { queryClient } from '../services/queryClient';
+import { buildRefusal, TIMEOUT } from './support/createFakeServer';
+import {
+  buildAccount,
+  buildPoints,
+  buildReservation,
+} from './support/factories';
+import renderApp from './support/renderApp';
 import {
   openTab,
   pressButton,
   pressSheetButton,
   pressText,
+  refuseSocket,
   typeText,
-} from './support/accountSteps';
-import { buildRefusal, TIMEOUT } from './support/createFakeServer';
-import { buildAccount, buildReservation } from './support/factories';
-import renderApp from './support/renderApp';
+} from './support/steps';
 
 const UNSENT_MESSAGE = { threadId: 'thread', text: 'Hello' };
 const IMAGE_FILE = { uri: 'file:///a.png', name: 'image', type: 'image/png' };
@@ -31,12 +36,6 @@ async function renderAccountTab({ role = 'seeker', replies } = {}) {
 async function signOut() {
   await pressButton('Sign out');
   await pressSheetButton('Sign out');
-}
-
-function refuseSocket(socket) {
-  return act(async () =>
-    socket.emit('connect_error', { data: { code: 'unauthenticated' } }),
-  );
 }
 
 test('My page explains how data is used', async () => {
@@ -148,12 +147,7 @@ describe('deletion', () => {
   test('it states the balance and the tickets that are lost', async () => {
     await renderAccountTab({
       replies: {
-        'GET /points': {
-          balance: 1150,
-          cardsDue: 2,
-          entries: [],
-          nextCursor: null,
-        },
+        'GET /points': buildPoints({ balance: 1150, cardsDue: 2 }),
         'GET /reservations': { reservations: [buildReservation()] },
       },
     });

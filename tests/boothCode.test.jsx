@@ -1,16 +1,14 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { getMillisecondsUntilTomorrow } from '../utils/japanTime';
-import { pressControl } from './support/accountSteps';
 import {
   buildBoothCode,
   buildCandidate,
-  createDeferredReply,
-  emitServerEvent,
   renderCompanyApp,
 } from './support/companyStaff';
-import { TIMEOUT } from './support/createFakeServer';
+import { createDeferredReply, TIMEOUT } from './support/createFakeServer';
 import { buildFair } from './support/factories';
+import { advanceClock, emitServerEvent, pressButton } from './support/steps';
 
 const buildCodeList = (...boothCodes) => ({ boothCodes, nextFair: null });
 
@@ -34,12 +32,6 @@ async function receiveProfile({ server, socket }, overrides) {
   await emitServerEvent(socket, 'candidate:update', { threadId });
 }
 
-const advanceClock = milliseconds =>
-  act(async () => jest.advanceTimersByTime(milliseconds));
-
-jest.useFakeTimers();
-beforeEach(() => jest.setSystemTime(new Date('2026-01-16T10:41:00+09:00')));
-
 test('the display is bright and awake while the code shows', async () => {
   const { adapters } = await openBooth();
 
@@ -58,7 +50,7 @@ test('the unread count opens the unread candidates', async () => {
     },
   });
 
-  await pressControl('button', 'Unread chats: 1');
+  await pressButton('Unread chats: 1');
 
   expect(await screen.findByRole('radio', { name: 'Unread 1' })).toBeChecked();
 });
@@ -123,7 +115,7 @@ test('with two fairs today, the chosen one supplies the code', async () => {
     'GET /booth-codes': buildCodeList(buildBoothCode(), chosenCode),
   });
 
-  await pressControl('button', /Engineer Fair/);
+  await pressButton(/Engineer Fair/);
 
   await waitForCode(chosenCode.code);
 });
@@ -141,8 +133,8 @@ test('a code is not replaced without confirmation', async () => {
   const boothCode = buildBoothCode();
   const { server } = await openBooth(boothCode);
 
-  await pressControl('button', 'Replace booth code');
-  await pressControl('button', 'Cancel');
+  await pressButton('Replace booth code');
+  await pressButton('Cancel');
 
   expect(
     server.listRequests(`POST /booth-codes/${boothCode.exhibitId}/replace`),
@@ -153,7 +145,7 @@ test('a replacement during the first fetch is not missed', async () => {
   const firstFetch = createDeferredReply();
   const newCode = buildBoothCode();
   const { server, socket } = await renderCompanyApp({
-    'GET /booth-codes': firstFetch.handler,
+    'GET /booth-codes': firstFetch.promise,
   });
   await screen.findByLabelText('Loading');
 

@@ -1,14 +1,21 @@
 import { randomUUID } from 'node:crypto';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { focusManager } from '@tanstack/react-query';
+import { screen, waitFor } from '@testing-library/react-native';
 import { reportUnreachable } from '../services/connectivity';
-import { pressButton } from './support/accountSteps';
+import createFakeAdapters from './support/createFakeAdapters';
 import { buildRefusal, TIMEOUT } from './support/createFakeServer';
 import {
   buildCompany,
   buildProfile,
   buildReservation,
 } from './support/factories';
-import renderApp, { queryCamera } from './support/renderApp';
+import renderApp from './support/renderApp';
+import {
+  performAction,
+  pressButton,
+  queryCamera,
+  scanCode,
+} from './support/steps';
 
 const PREVIEW_ROUTE = 'POST /interviews/preview';
 const RECORD_ROUTE = 'POST /interviews';
@@ -45,11 +52,6 @@ async function renderScanner(replies, options) {
   return app;
 }
 
-async function scanCode(data = 'booth-code') {
-  await waitFor(() => expect(queryCamera()).not.toBeNull());
-  fireEvent(queryCamera(), 'barcodeScanned', { data });
-}
-
 const findSendButton = () =>
   screen.findByRole('button', { name: 'Send profile' });
 
@@ -59,7 +61,7 @@ test('a code reported 30 times makes one request', async () => {
   const { server } = await renderScanner();
 
   for (let reportCount = 0; reportCount < 30; reportCount += 1) {
-    await scanCode();
+    await scanCode('booth-code');
   }
 
   await findSendButton();
@@ -69,7 +71,7 @@ test('a code reported 30 times makes one request', async () => {
 test('the sheet names the company and shows the profile before any is sent', async () => {
   const { server } = await renderScanner();
 
-  await scanCode();
+  await scanCode('booth-code');
 
   expect(await screen.findByText('Nagara Systems')).toBeOnTheScreen();
   expect(screen.getByText('ヤマダ ハナコ')).toBeOnTheScreen();
@@ -78,7 +80,7 @@ test('the sheet names the company and shows the profile before any is sent', asy
 
 test('another code does not replace the open sheet', async () => {
   const { server } = await renderScanner();
-  await scanCode();
+  await scanCode('booth-code');
   await findSendButton();
 
   await scanCode('other-booth-code');
@@ -99,7 +101,7 @@ test.each([
   const { adapters } = await renderScanner({
     [RECORD_ROUTE]: { ...interview, ...result },
   });
-  await scanCode();
+  await scanCode('booth-code');
 
   await pressButton('Send profile');
 
@@ -113,7 +115,7 @@ test('the sheet of a repeat scan says so', async () => {
     [PREVIEW_ROUTE]: { ...preview, pointsAdded: 0, alreadyInterviewed: true },
   });
 
-  await scanCode();
+  await scanCode('booth-code');
 
   expect(await screen.findByText('Already interviewed')).toBeOnTheScreen();
 });
@@ -125,14 +127,14 @@ test.each([
 ])('%s is refused with "%s"', async (code, expectedText) => {
   await renderScanner({ [PREVIEW_ROUTE]: buildRefusal(code) });
 
-  await scanCode();
+  await scanCode('booth-code');
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 test('a refusal on sending closes the sheet, so that scanning resumes', async () => {
   await renderScanner({ [RECORD_ROUTE]: buildRefusal('code_expired') });
-  await scanCode();
+  await scanCode('booth-code');
 
   await pressButton('Send profile');
 
@@ -144,7 +146,7 @@ test('a failed preview can be retried without scanning again', async () => {
   const { server } = await renderScanner({
     [PREVIEW_ROUTE]: buildRefusal('database_unavailable'),
   });
-  await scanCode();
+  await scanCode('booth-code');
   await screen.findByText('The service is busy. Try again in a moment.');
   server.replies[PREVIEW_ROUTE] = preview;
 
@@ -155,9 +157,9 @@ test('a failed preview can be retried without scanning again', async () => {
 
 test('offline, a code is not sent and the scanner says why', async () => {
   const { server } = await renderScanner({ 'GET /health': TIMEOUT });
-  act(reportUnreachable);
+  await performAction(reportUnreachable);
 
-  await scanCode();
+  await scanCode('booth-code');
 
   expect(screen.getByText('Scanning needs a connection')).toBeOnTheScreen();
   expect(server.listRequests(PREVIEW_ROUTE)).toEqual([]);
@@ -169,4 +171,26 @@ test('a denied camera offers the system settings', async () => {
   await pressButton('Open settings');
 
   expect(adapters.systemSettings.openSettings).toHaveBeenCalled();
+});
+
+test('an expired one-time camera permission is requested again', async () => {
+  const adapters = createFakeAdapters({
+    token: 'token',
+    cameraStatus: 'denied',
+  });
+  adapters.camera.requestPermission.mockResolvedValue({ granted: true });
+
+  await renderScanner({}, { adapters });
+
+  await waitFor(() => expect(queryCamera()).not.toBeNull());
+});
+
+test('returning from the permission dialog does not open it again', async () => {
+  const { adapters } = await renderScanner({}, { cameraStatus: 'denied' });
+  await screen.findByRole('button', { name: 'Open settings' });
+
+  await performAction(() => focusManager.setFocused(false));
+  await performAction(() => focusManager.setFocused(undefined));
+
+  expect(adapters.camera.requestPermission).toHaveBeenCalledTimes(1);
 });

@@ -1,15 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { MAX_NOTE_LENGTH } from '../utils/candidateNotes';
-import { pressControl } from './support/accountSteps';
-import {
-  buildCandidate,
-  createDeferredReply,
-  emitServerEvent,
-  openCandidateList,
-} from './support/companyStaff';
-import { buildRefusal } from './support/createFakeServer';
-
-jest.useFakeTimers();
+import { buildCandidate, openCandidateList } from './support/companyStaff';
+import { buildRefusal, createDeferredReply } from './support/createFakeServer';
+import { emitServerEvent, pressButton, pressControl } from './support/steps';
 
 const candidate = buildCandidate({ note: 'Knows PLCs' });
 const { threadId } = candidate;
@@ -21,7 +14,7 @@ async function openDetail(replies, listedCandidate = candidate) {
     [PATCH_ROUTE]: ({ body }) => ({ ...candidate, ...body }),
     ...replies,
   });
-  await pressControl('button', /山田 花子/);
+  await pressButton(/山田 花子/);
   await screen.findByText('Shared profile');
   return app;
 }
@@ -31,7 +24,7 @@ const typeNote = text => fireEvent.changeText(getNoteField(), text);
 
 async function saveNote(text) {
   typeNote(text);
-  await pressControl('button', 'Save note');
+  await pressButton('Save note');
 }
 
 test('the profile says where and when it was shared, in Japan time', async () => {
@@ -84,7 +77,7 @@ test('a note that failed to save stays in the field', async () => {
 
 test('text typed during a save stays unsaved in the field', async () => {
   const save = createDeferredReply();
-  await openDetail({ [PATCH_ROUTE]: save.handler });
+  await openDetail({ [PATCH_ROUTE]: save.promise });
   await saveNote('Call on Monday');
 
   typeNote('Call on Tuesday');
@@ -112,7 +105,7 @@ test('after note_changed, both texts can be kept', async () => {
   await saveNote('Call on Monday');
   await screen.findByText('Lives in Gifu');
 
-  await pressControl('button', 'Keep both notes');
+  await pressButton('Keep both notes');
 
   expect(getNoteField()).toHaveDisplayValue('Lives in Gifu\nCall on Monday');
 });
@@ -131,7 +124,7 @@ test('leaving with an unsaved note asks first', async () => {
   await openDetail();
   typeNote('Call on Monday');
 
-  await pressControl('button', 'Back');
+  await pressButton('Back');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });

@@ -1,17 +1,18 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ScrollList } from '../components/common';
 import { formatFullName } from '../utils/formatting';
-import { pressControl } from './support/accountSteps';
 import {
   buildCandidate,
   buildCandidatePage,
-  createDeferredReply,
-  emitServerEvent,
   openCandidateList,
 } from './support/companyStaff';
-import { buildRefusal } from './support/createFakeServer';
-
-jest.useFakeTimers();
+import { buildRefusal, createDeferredReply } from './support/createFakeServer';
+import {
+  emitServerEvent,
+  pressButton,
+  pressControl,
+  refuseSocket,
+} from './support/steps';
 
 const yamada = buildCandidate({ sharedAt: '2026-01-16T01:00:00Z' });
 const sato = buildCandidate({
@@ -57,7 +58,7 @@ test('a company without candidates is told how they arrive', async () => {
 test('the stage filter narrows the list', async () => {
   await openCandidateList([yamada, sato]);
 
-  await pressControl('button', 'Stage');
+  await pressButton('Stage');
   await pressControl('radio', /Selection/);
 
   await waitForNames(['佐藤 健']);
@@ -67,7 +68,7 @@ test('clearing a search with no matches restores the list', async () => {
   await openCandidateList([yamada]);
   fireEvent.changeText(await screen.findByRole('searchbox'), 'welding');
 
-  await pressControl('button', 'Clear filters');
+  await pressButton('Clear filters');
 
   await waitForNames(['山田 花子']);
 });
@@ -107,7 +108,7 @@ describe('live updates', () => {
   test('a slow list response keeps a candidate who arrived meanwhile', async () => {
     const listFetch = createDeferredReply();
     const { socket } = await openCandidateList([], {
-      'GET /candidates': listFetch.handler,
+      'GET /candidates': listFetch.promise,
       [`GET /candidates/${sato.threadId}`]: sato,
     });
 
@@ -120,7 +121,7 @@ describe('live updates', () => {
   test('a slow refetch does not bring back a removed candidate', async () => {
     const listFetch = createDeferredReply();
     const { server, socket } = await openCandidateList([sato]);
-    server.replies['GET /candidates'] = listFetch.handler;
+    server.replies['GET /candidates'] = listFetch.promise;
 
     await emitServerEvent(socket, 'connect');
     await emitCandidateUpdate(socket, sato);
@@ -132,7 +133,7 @@ describe('live updates', () => {
   test('a slow candidate response keeps a later unread count', async () => {
     const candidateFetch = createDeferredReply();
     const { socket } = await openCandidateList([yamada], {
-      [`GET /candidates/${sato.threadId}`]: candidateFetch.handler,
+      [`GET /candidates/${sato.threadId}`]: candidateFetch.promise,
     });
 
     await emitCandidateUpdate(socket, sato);
@@ -145,7 +146,7 @@ describe('live updates', () => {
   test('a first fetch that predates the connection is repeated', async () => {
     const firstFetch = createDeferredReply();
     const { server, socket } = await openCandidateList([], {
-      'GET /candidates': firstFetch.handler,
+      'GET /candidates': firstFetch.promise,
     });
 
     server.replies['GET /candidates'] = buildCandidatePage([sato]);
@@ -172,8 +173,8 @@ describe('export', () => {
     const { server, adapters } = await openCandidateList([yamada, sato]);
     server.replies['GET /candidates'] = buildCandidatePage([yamada]);
 
-    await pressControl('button', 'Export candidates');
-    await pressControl('button', 'Export CSV');
+    await pressButton('Export candidates');
+    await pressButton('Export CSV');
 
     const [{ text }] = adapters.files.shareCsv.mock.lastCall;
     expect(text).toContain('山田');
@@ -184,8 +185,8 @@ describe('export', () => {
     const { server, adapters } = await openCandidateList([yamada]);
     server.replies['GET /candidates'] = buildRefusal('database_unavailable');
 
-    await pressControl('button', 'Export candidates');
-    await pressControl('button', 'Export CSV');
+    await pressButton('Export candidates');
+    await pressButton('Export CSV');
 
     expect(await screen.findByText(/service is busy/)).toBeOnTheScreen();
     expect(adapters.files.shareCsv).not.toHaveBeenCalled();
@@ -195,9 +196,7 @@ describe('export', () => {
     const { socket, adapters } = await openCandidateList([yamada]);
     adapters.files.deleteExports.mockClear();
 
-    await emitServerEvent(socket, 'connect_error', {
-      data: { code: 'unauthenticated' },
-    });
+    await refuseSocket(socket);
 
     expect(adapters.files.deleteExports).toHaveBeenCalled();
   });

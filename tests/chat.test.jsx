@@ -6,26 +6,23 @@ import {
   buildMessagePage,
   buildMessages,
   buildThread,
-  playEvent,
-  pressButton,
   renderChat,
   submitMessage,
   THREAD_ID,
   typeMessage,
 } from './support/chat';
+import { createDeferredReply } from './support/createFakeServer';
 import { buildAccount, buildProfile } from './support/factories';
 import renderApp from './support/renderApp';
+import {
+  advanceClock,
+  emitServerEvent,
+  openTab,
+  pressButton,
+} from './support/steps';
 
 const MESSAGES_ROUTE = `GET /threads/${THREAD_ID}/messages`;
 const READ_ROUTE = `POST /threads/${THREAD_ID}/read`;
-
-jest.useFakeTimers();
-
-afterEach(() => act(() => focusManager.setFocused(undefined)));
-
-async function openMessagesTab() {
-  fireEvent.press(await screen.findByRole('tab', { name: /Messages/ }));
-}
 
 function renderStaffChat(options) {
   const candidate = { threadId: THREAD_ID, profile: buildProfile() };
@@ -40,7 +37,7 @@ describe('the thread list', () => {
   test('says how to start a chat when it is empty', async () => {
     await renderApp();
 
-    await openMessagesTab();
+    await openTab(/Messages/);
 
     expect(
       await screen.findByText(
@@ -51,7 +48,7 @@ describe('the thread list', () => {
 
   test('follows a live update of a thread', async () => {
     const { server, socket } = await renderApp();
-    await openMessagesTab();
+    await openTab(/Messages/);
     await screen.findByText('No messages yet');
     const thread = buildThread({
       lastMessage: buildMessage(2),
@@ -59,7 +56,7 @@ describe('the thread list', () => {
     });
     server.replies['GET /threads'] = { threads: [thread], nextCursor: null };
 
-    await playEvent(socket, 'thread:update', thread);
+    await emitServerEvent(socket, 'thread:update', thread);
 
     expect(await screen.findByText('Text 2')).toBeOnTheScreen();
     expect(screen.getByLabelText('2 unread')).toBeOnTheScreen();
@@ -67,10 +64,10 @@ describe('the thread list', () => {
 
   test('shows the draft of a chat that was left', async () => {
     await renderChat();
-    typeMessage('About the salary');
+    await typeMessage('About the salary');
 
     await pressButton('Back');
-    await openMessagesTab();
+    await openTab(/Messages/);
 
     expect(await screen.findByText('Draft About the salary')).toBeOnTheScreen();
   });
@@ -80,7 +77,7 @@ describe('the composer', () => {
   test('does not send only spaces', async () => {
     await renderChat();
 
-    typeMessage(' \n　');
+    await typeMessage(' \n　');
 
     expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
   });
@@ -130,7 +127,7 @@ describe('the history', () => {
     await screen.findByText('Text 1');
     messages.push(buildMessage(2), buildMessage(3));
 
-    await playEvent(socket, 'message:new', messages[2]);
+    await emitServerEvent(socket, 'message:new', messages[2]);
 
     expect(await screen.findByText('Text 2')).toBeOnTheScreen();
   });
@@ -146,16 +143,13 @@ describe('the history', () => {
   });
 
   test('keeps a live message that arrives during a fetch', async () => {
-    let resolvePage;
-    const pendingPage = new Promise(resolve => {
-      resolvePage = resolve;
-    });
+    const page = createDeferredReply();
     const { socket } = await renderChat({
-      replies: { [MESSAGES_ROUTE]: () => pendingPage },
+      replies: { [MESSAGES_ROUTE]: page.promise },
     });
 
-    await playEvent(socket, 'message:new', buildMessage(2));
-    await act(async () => resolvePage(buildMessagePage(buildMessages(1))));
+    await emitServerEvent(socket, 'message:new', buildMessage(2));
+    await page.sendReply(buildMessagePage(buildMessages(1)));
 
     await screen.findByText('Text 1');
     expect(screen.getByText('Text 2')).toBeOnTheScreen();
@@ -166,7 +160,7 @@ describe('the history', () => {
     const thread = buildThread({ lastSequence: 2, unreadCount: 2 });
     const { server } = await renderChat({ thread, messages: buildMessages(2) });
     await screen.findByText('Text 2');
-    await act(() => jest.advanceTimersByTimeAsync(1000));
+    await advanceClock(1000);
     expect(server.listRequests(READ_ROUTE)).toEqual([]);
 
     await act(async () => focusManager.setFocused(true));

@@ -1,11 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { reportUnreachable } from '../services/connectivity';
-import { openTab, pressButton } from './support/accountSteps';
-import { buildRefusal, TIMEOUT } from './support/createFakeServer';
+import {
+  buildRefusal,
+  createDeferredReply,
+  TIMEOUT,
+} from './support/createFakeServer';
 import { buildExhibit, buildPosition } from './support/exhibitors';
 import { buildFair } from './support/factories';
 import renderApp from './support/renderApp';
+import { openTab, performAction, pressButton } from './support/steps';
 
 const fair = buildFair();
 const nagara = buildExhibit({
@@ -124,18 +128,13 @@ describe('the company list', () => {
 
 describe('a bookmark', () => {
   test('shows before the server answers', async () => {
-    let sendReply;
-    await renderCompanies({
-      [`PUT ${BOOKMARK_PATH}`]: () =>
-        new Promise(resolve => {
-          sendReply = resolve;
-        }),
-    });
+    const reply = createDeferredReply();
+    await renderCompanies({ [`PUT ${BOOKMARK_PATH}`]: reply.promise });
 
     fireEvent.press(await findBookmarkToggle());
 
     expect(await findBookmarkToggle({ checked: true })).toBeOnTheScreen();
-    await act(async () => sendReply({}));
+    await reply.sendReply({});
   });
 
   test('is taken back, with the reason, when the server refuses it', async () => {
@@ -152,7 +151,7 @@ describe('a bookmark', () => {
   test('is not sent offline, and says why', async () => {
     const { server } = await renderCompanies({ 'GET /health': TIMEOUT });
     const toggle = await findBookmarkToggle();
-    act(reportUnreachable);
+    await performAction(reportUnreachable);
 
     fireEvent.press(toggle);
 

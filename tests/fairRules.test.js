@@ -11,7 +11,7 @@ const TODAY = '2027-03-10';
 const MINUTE_MS = 60000;
 
 const setJapanTime = time =>
-  jest.useFakeTimers({ now: Date.parse(`${TODAY}T${time}+09:00`) });
+  jest.setSystemTime(Date.parse(`${TODAY}T${time}+09:00`));
 
 const buildTodayFair = overrides =>
   buildFair({ date: TODAY, openAt: '10:00', closeAt: '17:00', ...overrides });
@@ -19,7 +19,6 @@ const buildTodayFair = overrides =>
 const getFairDelay = fair => getRefetchDelay(listChangeTimes(fair));
 
 beforeEach(() => setJapanTime('09:00:00'));
-afterEach(() => jest.useRealTimers());
 
 describe('refetch delay', () => {
   test('ends just after a scheduled fair opens', () => {

@@ -20,9 +20,6 @@ jest.mock('expo-file-system', () => ({
 
 const csvFile = { name: 'candidates.csv', text: '\uFEFF山' };
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 test('the shared file is UTF-8 with its byte order mark', async () => {
   await files.shareCsv(csvFile);
 

@@ -1,8 +1,12 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { reportUnreachable } from '../services/connectivity';
-import { pressButton } from './support/accountSteps';
-import { buildRefusal, TIMEOUT } from './support/createFakeServer';
+import {
+  buildRefusal,
+  createDeferredReply,
+  createReplySequence,
+  TIMEOUT,
+} from './support/createFakeServer';
 import { buildFair } from './support/factories';
 import {
   buildCheckIn,
@@ -11,14 +15,17 @@ import {
   buildScanRecord,
   buildSummary,
   buildVisitor,
-  createDeferredReply,
-  createReplySequence,
   FAIR,
   HANDED_OVER,
   launchStaffApp,
   renderDesk,
-  scanCode,
 } from './support/gateDesk';
+import {
+  advanceClock,
+  performAction,
+  pressButton,
+  scanCode,
+} from './support/steps';
 
 const SCAN = 'POST /gate/scan';
 const UNDO = 'POST /gate/scans/scan-1/undo';
@@ -95,7 +102,7 @@ describe('check-in', () => {
     await scanCode('first');
     await scanCode('second');
     await screen.findByText('Checked in');
-    slowReply.resolve(buildRefusal('invalid_ticket'));
+    await slowReply.sendReply(buildRefusal('invalid_ticket'));
 
     expect(
       await screen.findByText('Earlier: Not a Meguri ticket'),
@@ -178,7 +185,7 @@ describe('without a verdict', () => {
   test('nothing is sent with no connection', async () => {
     const { server } = await renderDesk({ 'GET /health': TIMEOUT });
     await screen.findByText('0 inside');
-    act(reportUnreachable);
+    await performAction(reportUnreachable);
 
     await scanCode('token');
 
@@ -191,7 +198,7 @@ describe('without a verdict', () => {
     await scanCode('token');
     await screen.findByText('Checked in');
 
-    act(reportUnreachable);
+    await performAction(reportUnreachable);
 
     expect(screen.queryByText('Checked in')).toBeNull();
   });
@@ -206,9 +213,8 @@ describe('without a verdict', () => {
     await scanCode('token');
     await screen.findByText('Not confirmed');
 
-    const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 5000);
+    await advanceClock(5000);
     await scanCode('token');
-    clock.mockRestore();
 
     await screen.findByText('Checked in');
     const [first, second] = server.listRequests(SCAN);

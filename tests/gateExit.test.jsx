@@ -1,18 +1,26 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { reportReachable } from '../services/connectivity';
-import { pressButton, pressControl } from './support/accountSteps';
-import { buildRefusal, TIMEOUT } from './support/createFakeServer';
+import {
+  buildRefusal,
+  createDeferredReply,
+  createReplySequence,
+  TIMEOUT,
+} from './support/createFakeServer';
 import {
   buildExit,
   buildTicketUpdate,
   buildVisitor,
   buildVisitorPage,
-  createDeferredReply,
-  createReplySequence,
   HANDED_OVER,
   renderDesk,
-  scanCode,
 } from './support/gateDesk';
+import {
+  emitServerEvent,
+  performAction,
+  pressButton,
+  pressControl,
+  scanCode,
+} from './support/steps';
 
 const SCAN = 'POST /gate/scan';
 const HAND_OVER = 'POST /gate/scans/scan-1/hand-over';
@@ -29,13 +37,15 @@ async function scanAtExit(replies, exit = buildExit()) {
   return app;
 }
 
-function changeTicket({ server, socket }, visitor) {
+async function changeTicket({ server, socket }, visitor) {
   Object.assign(server.replies, {
     'GET /gate/visitors': buildVisitorPage(visitor),
   });
-  act(() => {
-    socket.emit('ticket:update', buildTicketUpdate(visitor.reservationId));
-  });
+  await emitServerEvent(
+    socket,
+    'ticket:update',
+    buildTicketUpdate(visitor.reservationId),
+  );
 }
 
 test('an exit shows the cards and the points', async () => {
@@ -80,7 +90,7 @@ test('the retry of a lost exit response reuses its requestId', async () => {
     [SCAN]: createReplySequence(TIMEOUT, buildExit()),
   });
   await screen.findByText('Not confirmed');
-  act(reportReachable);
+  await performAction(reportReachable);
 
   await pressButton('Try again');
 
@@ -159,7 +169,7 @@ test.each([
     const app = await scanAtExit();
     await screen.findByLabelText(TWO_CARDS);
 
-    changeTicket(app, visitor);
+    await changeTicket(app, visitor);
 
     expect(await screen.findByText(notice)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Handed over' })).toBeNull();
@@ -171,11 +181,37 @@ test("the event of this desk's own handover is not shown as another desk's", asy
   const app = await scanAtExit({ [HAND_OVER]: reply.promise });
   await pressButton('Handed over');
 
-  changeTicket(app, buildExit(HANDED_OVER));
+  await changeTicket(app, buildExit(HANDED_OVER));
   await waitFor(() =>
     expect(app.server.listRequests('GET /gate/visitors')).toHaveLength(2),
   );
 
   await screen.findByRole('button', { name: 'Handed over', busy: true });
   expect(screen.queryByText(/Mori/)).toBeNull();
+});
+
+test('pending cards that cannot be checked against other desks carry a warning', async () => {
+  await scanAtExit({
+    [SCAN]: buildRefusal('already_exited', { visitor: buildExit() }),
+    'GET /gate/visitors': buildRefusal('database_unavailable'),
+  });
+
+  expect(await screen.findByText(/another desk may have/)).toBeOnTheScreen();
+});
+
+test('a double press on "Hand over cards" opens one sheet', async () => {
+  await renderDesk({
+    [SCAN]: buildRefusal('already_exited', { visitor: buildExit() }),
+    'GET /gate/visitors': buildVisitorPage(buildExit()),
+  });
+  await scanCode('token');
+  const button = await screen.findByRole('button', { name: 'Hand over cards' });
+
+  await performAction(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  await pressButton('Later');
+
+  expect(screen.queryByLabelText(TWO_CARDS)).toBeNull();
 });

@@ -1,5 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { openTab, pressButton } from './support/accountSteps';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createReplySequence } from './support/createFakeServer';
 import {
   buildCheckIn,
   buildExit,
@@ -7,11 +7,11 @@ import {
   buildTicketUpdate,
   buildVisitor,
   buildVisitorPage,
-  createReplySequence,
   FAIR,
   HANDED_OVER,
   renderDesk,
 } from './support/gateDesk';
+import { emitServerEvent, openTab, pressButton } from './support/steps';
 
 const VISITORS = 'GET /gate/visitors';
 const MANUAL_SCAN = `POST /gate/visitors/${buildVisitor().reservationId}/scan`;
@@ -139,9 +139,7 @@ test('a ticket update refreshes only the tab that is on screen', async () => {
   await openTab('Gate');
   server.replies['GET /gate/summary'] = buildSummary({ insideCount: 1 });
 
-  act(() => {
-    socket.emit('ticket:update', buildTicketUpdate());
-  });
+  await emitServerEvent(socket, 'ticket:update', buildTicketUpdate());
 
   await screen.findByText('1 inside');
   expect(server.listRequests(VISITORS)).toHaveLength(1);

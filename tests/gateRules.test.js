@@ -89,9 +89,6 @@ describe('the arrival chart', () => {
 });
 
 describe('createThrottle', () => {
-  beforeEach(() => jest.useFakeTimers());
-  afterEach(() => jest.useRealTimers());
-
   function scheduleBurst() {
     const task = jest.fn();
     const throttle = createThrottle(task, 3000);

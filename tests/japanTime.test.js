@@ -3,10 +3,8 @@ import { formatDate, formatRecentTime } from '../utils/formatting';
 import { getJapanDate, getMillisecondsUntilTomorrow } from '../utils/japanTime';
 
 function setNow(timestamp) {
-  jest.useFakeTimers({ now: new Date(timestamp) });
+  jest.setSystemTime(new Date(timestamp));
 }
-
-afterEach(() => jest.useRealTimers());
 
 test.each([
   ['2027-03-09T14:59:00Z', '2027-03-09'],
@@ -41,4 +39,12 @@ test.each([
   setNow('2027-03-10T09:00:00+09:00');
 
   expect(formatRecentTime(timestamp)).toBe(expected);
+});
+
+test('formatting a timestamp does not call Intl, which is slow on Hermes', () => {
+  const createFormat = jest.spyOn(Intl, 'DateTimeFormat');
+
+  formatRecentTime('2027-01-16T12:00:00+09:00');
+
+  expect(createFormat).not.toHaveBeenCalled();
 });

@@ -4,19 +4,12 @@ import {
   selectQueuedMessages,
 } from '../redux/messageQueueSlice';
 import { startSession } from '../redux/sessionThunks';
-import {
-  playEvent,
-  pressButton,
-  renderChat,
-  submitMessage,
-  typeMessage,
-} from './support/chat';
+import { renderChat, submitMessage, typeMessage } from './support/chat';
 import { buildRefusal } from './support/createFakeServer';
+import { emitServerEvent, pressButton } from './support/steps';
 
 const RETRY_MARK = 'Not sent. Tap to retry.';
 const REFUSAL_MARK = /^Not sent\. This chat is blocked\./;
-
-jest.useFakeTimers();
 
 const listSentPayloads = socket =>
   socket.emitWithAck.mock.calls.map(([, payload]) => payload);
@@ -58,7 +51,7 @@ test('a live event with our clientId settles a message that has no acknowledgeme
   await screen.findByText(RETRY_MARK);
 
   const message = await acknowledge(null, listSentPayloads(socket)[0]);
-  await playEvent(socket, 'message:new', message);
+  await emitServerEvent(socket, 'message:new', message);
 
   expect(selectQueuedMessages(store.getState())).toEqual([]);
   expect(await screen.findAllByText('A')).toHaveLength(1);
@@ -110,7 +103,7 @@ test('discarding a refused message releases the next one', async () => {
 
 test('a refused message returns to the draft without replacing it', async () => {
   await renderRefusedMessage();
-  typeMessage('B');
+  await typeMessage('B');
 
   await pressButton(REFUSAL_MARK);
   await pressButton('Keep as a draft');

@@ -2,8 +2,6 @@ import { focusManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   buildChatReplies,
-  playEvent,
-  pressButton,
   renderChat,
   renderFromNotification,
   submitMessage,
@@ -11,6 +9,7 @@ import {
 } from './support/chat';
 import { buildAccount, buildFair } from './support/factories';
 import renderApp from './support/renderApp';
+import { emitServerEvent, pressButton } from './support/steps';
 
 const MESSAGE_NOTICE = {
   id: 'notice-1',
@@ -20,10 +19,6 @@ const MESSAGE_NOTICE = {
   title: 'New message',
   body: 'Open Meguri to read it.',
 };
-
-jest.useFakeTimers();
-
-afterEach(() => act(() => focusManager.setFocused(undefined)));
 
 async function renderNoticeList() {
   const notice = {
@@ -48,7 +43,7 @@ describe('a notice about a message', () => {
   test('raises no notification while its chat is displayed', async () => {
     const { socket, adapters } = await renderChat();
 
-    await playEvent(socket, 'notice:new', MESSAGE_NOTICE);
+    await emitServerEvent(socket, 'notice:new', MESSAGE_NOTICE);
 
     expect(adapters.notifications.presentNotification).not.toHaveBeenCalled();
   });
@@ -57,7 +52,7 @@ describe('a notice about a message', () => {
     const { socket, adapters } = await renderChat();
     act(() => focusManager.setFocused(false));
 
-    await playEvent(socket, 'notice:new', MESSAGE_NOTICE);
+    await emitServerEvent(socket, 'notice:new', MESSAGE_NOTICE);
 
     expect(adapters.notifications.presentNotification).toHaveBeenCalledWith(
       expect.objectContaining({ title: 'New message' }),
@@ -112,7 +107,7 @@ describe('the permission', () => {
       account: buildAccount({ role: 'company_staff' }),
     });
 
-    await playEvent(socket, 'candidate:update', { threadId: THREAD_ID });
+    await emitServerEvent(socket, 'candidate:update', { threadId: THREAD_ID });
 
     expect(adapters.notifications.requestPermission).toHaveBeenCalledTimes(1);
   });

@@ -1,12 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { openTab } from './support/accountSteps';
-import { buildReservation } from './support/factories';
+import { buildPoints, buildReservation } from './support/factories';
 import {
   buildPointEntry,
-  buildPoints,
   emitTicketUpdate,
   renderSeeker,
 } from './support/seekerJourney';
+import { openTab } from './support/steps';
 
 async function openPoints(reply) {
   const app = await renderSeeker({ replies: { 'GET /points': reply } });

@@ -1,13 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import {
-  openTab,
-  pressButton,
-  pressControl,
-  typeText,
-} from './support/accountSteps';
 import { buildRefusal, TIMEOUT } from './support/createFakeServer';
 import { buildAccount } from './support/factories';
 import renderApp from './support/renderApp';
+import { openTab, pressButton, pressControl, typeText } from './support/steps';
 
 const echoBody = ({ body }) => body;
 

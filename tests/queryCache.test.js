@@ -20,6 +20,8 @@ async function storeQuery(queryKey, data, options) {
 }
 
 async function restartApp() {
+  // Queries are stored from a timer.
+  await jest.runOnlyPendingTimersAsync();
   queryClient.clear();
   await restoreQueryCache();
 }

@@ -6,6 +6,8 @@ const fair = buildFair();
 
 /** Launches with a fair that the list cannot render. */
 async function renderBrokenApp() {
+  // React logs the error that the boundary catches.
+  console.error.mockImplementation(() => {});
   const app = await renderApp({
     replies: {
       'GET /fairs': { fairs: [null] },
@@ -13,12 +15,9 @@ async function renderBrokenApp() {
     },
   });
   await screen.findByText('This screen could not be shown');
+  console.error.mockClear();
   return app;
 }
-
-// React logs each error that a boundary catches.
-beforeEach(() => jest.spyOn(console, 'error').mockImplementation(() => {}));
-afterEach(() => console.error.mockRestore());
 
 test('a render error still leads to the ticket', async () => {
   await renderBrokenApp();

@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildRefusal, TIMEOUT } from './support/createFakeServer';
 import { buildAccount } from './support/factories';
 import renderApp from './support/renderApp';
+import { advanceClock, refuseSocket } from './support/steps';
 
 const CODE_SENT = { 'POST /auth/request-code': { expiresInSeconds: 600 } };
 
@@ -67,11 +68,9 @@ test('a new code can be requested once the timer ends', async () => {
   await requestCode();
   await screen.findByText('Send again in 30 s');
 
-  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 31000);
-  const button = await screen.findByRole('button', { name: 'Send a new code' });
-  clock.mockRestore();
+  await advanceClock(30000);
 
-  expect(button).toBeEnabled();
+  expect(screen.getByRole('button', { name: 'Send a new code' })).toBeEnabled();
 });
 
 test('a token that survived a reinstall is deleted, and sign-in opens', async () => {
@@ -90,9 +89,7 @@ test('an expired session leads to sign-in, with the reason', async () => {
 test('a socket refused as unauthenticated leads to sign-in', async () => {
   const { socket } = await renderApp();
 
-  await act(async () =>
-    socket.emit('connect_error', { data: { code: 'unauthenticated' } }),
-  );
+  await refuseSocket(socket);
 
   expect(await screen.findByText(/session has ended/)).toBeOnTheScreen();
 });

@@ -1,13 +1,13 @@
 import { render, screen, waitFor } from '@testing-library/react-native';
 import { TicketCard } from '../components/Ticket';
 import { applyLanguage } from '../locales';
-import { openTab, pressButton } from './support/accountSteps';
 import { buildFair, buildReservation } from './support/factories';
 import {
   buildScheduledFair,
   emitTicketUpdate,
   renderSeeker,
 } from './support/seekerJourney';
+import { openTab, pressButton } from './support/steps';
 
 const fair = buildFair();
 const reserved = buildReservation({ fair });

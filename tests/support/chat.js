@@ -1,27 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import createFakeAdapters from './createFakeAdapters';
-import { buildAccount, buildCompany } from './factories';
+import { buildAccount, buildCompany, buildThreadState } from './factories';
 import renderApp from './renderApp';
+import { pressButton, typeText } from './steps';
 
 const PAGE_SIZE = 40;
 const STAFF_ID = randomUUID();
 
 export const THREAD_ID = randomUUID();
 
-export const buildThread = overrides => ({
-  id: THREAD_ID,
-  company: buildCompany(),
-  openedBy: 'interest',
-  lastActivityAt: new Date().toISOString(),
-  lastMessage: null,
-  lastSequence: 0,
-  unreadCount: 0,
-  peerReadSequence: 0,
-  blocked: false,
-  closed: false,
-  ...overrides,
-});
+export const buildThread = overrides =>
+  buildThreadState({ id: THREAD_ID, company: buildCompany(), ...overrides });
 
 /** From the company by default. */
 export const buildMessage = (sequence, overrides) => ({
@@ -101,19 +91,9 @@ export async function renderChat({
   return { ...app, account, acknowledge };
 }
 
-export function playEvent(socket, eventName, payload) {
-  return act(async () => socket.emit(eventName, payload));
-}
+export const typeMessage = text => typeText('Message', text);
 
-export function pressButton(name) {
-  return act(async () => fireEvent.press(screen.getByRole('button', { name })));
-}
-
-export function typeMessage(text) {
-  fireEvent.changeText(screen.getByLabelText('Message'), text);
-}
-
-export function submitMessage(text) {
-  typeMessage(text);
-  return pressButton('Send');
+export async function submitMessage(text) {
+  await typeMessage(text);
+  await pressButton('Send');
 }

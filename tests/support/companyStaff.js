@@ -1,26 +1,24 @@
 import { randomUUID } from 'node:crypto';
-import { act } from '@testing-library/react-native';
-import { openTab } from './accountSteps';
-import { buildAccount, buildFair, buildProfile } from './factories';
+import {
+  buildAccount,
+  buildFair,
+  buildProfile,
+  buildThreadState,
+} from './factories';
 import renderApp from './renderApp';
+import { openTab } from './steps';
 
 export function buildCandidate({ profile, thread, ...overrides } = {}) {
   const threadId = randomUUID();
   const sharedAt = overrides.sharedAt ?? '2026-01-16T01:41:00Z';
   return {
     threadId,
-    thread: {
+    thread: buildThreadState({
       id: threadId,
       openedBy: 'interview',
       lastActivityAt: sharedAt,
-      lastMessage: null,
-      lastSequence: 0,
-      unreadCount: 0,
-      peerReadSequence: 0,
-      blocked: false,
-      closed: false,
       ...thread,
-    },
+    }),
     profile: buildProfile(profile),
     sharedAt,
     interviewed: true,
@@ -57,19 +55,4 @@ export async function openCandidateList(candidates, replies) {
   });
   await openTab(/Candidates/);
   return app;
-}
-
-export const emitServerEvent = (socket, eventName, payload) =>
-  act(async () => socket.emit(eventName, payload));
-
-/** A fake server's reply that stays pending until `sendReply` is called. */
-export function createDeferredReply() {
-  let resolveReply;
-  const reply = new Promise(resolve => {
-    resolveReply = resolve;
-  });
-  return {
-    handler: () => reply,
-    sendReply: body => act(async () => resolveReply(body)),
-  };
 }

@@ -1,8 +1,6 @@
 import { View } from 'react-native';
-import createFakeFiles from './createFakeFiles';
 import createFakeNotifications from './createFakeNotifications';
 
-// Tests scan with fireEvent(queryCamera(), 'barcodeScanned', { data }).
 function FakeCameraView(props) {
   return <View testID="camera" {...props} />;
 }
@@ -37,7 +35,7 @@ export default function createFakeAdapters({ token, cameraStatus }) {
     haptics: { playFeedback: jest.fn() },
     imagePicker: { pickImage: jest.fn(async () => null) },
     systemSettings: { openSettings: jest.fn() },
-    files: createFakeFiles(),
+    files: { shareCsv: jest.fn(), deleteExports: jest.fn() },
     notifications: createFakeNotifications(),
   };
 }

@@ -1,4 +1,5 @@
 import { AxiosError } from 'axios';
+import { performAction } from './steps';
 
 /** A reply that makes the fake server refuse with an error body. */
 export function buildRefusal(code, details = {}) {
@@ -8,9 +9,27 @@ export function buildRefusal(code, details = {}) {
 /** A reply that never arrives. */
 export const TIMEOUT = { timeout: true };
 
+/** A reply, `promise`, that stays pending until `sendReply` is called. */
+export function createDeferredReply() {
+  let resolveReply;
+  const promise = new Promise(resolve => {
+    resolveReply = resolve;
+  });
+  return {
+    promise,
+    sendReply: body => performAction(() => resolveReply(body)),
+  };
+}
+
+/** Answers each request with the next of `replies`. */
+export function createReplySequence(...replies) {
+  return () => replies.shift();
+}
+
 /**
  * An axios adapter that answers from `replies`, keyed like `'GET /fairs'`. A reply
- * is a body, or a function of the request. Other routes are `not_found`.
+ * is a body, a promise of one, or a function of the request. Other routes are
+ * `not_found`.
  */
 export default function createFakeServer(replies) {
   const requests = [];
@@ -23,8 +42,9 @@ export default function createFakeServer(replies) {
     requests.push({ route, body, params });
 
     const handler = replies[route] ?? buildRefusal('not_found');
-    const reply =
-      typeof handler === 'function' ? await handler({ body, params }) : handler;
+    const reply = await (typeof handler === 'function'
+      ? handler({ body, params })
+      : handler);
     if (reply === TIMEOUT) throw new AxiosError('', 'ETIMEDOUT', config);
     if (reply.refusal) {
       const response = { status: 409, data: reply.refusal };

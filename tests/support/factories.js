@@ -78,3 +78,25 @@ export const buildReservation = ({
   cardsGiven: 0,
   ...overrides,
 });
+
+export const buildPoints = overrides => ({
+  balance: 0,
+  cardsDue: 0,
+  maxGiftCards: null,
+  entries: [],
+  nextCursor: null,
+  ...overrides,
+});
+
+/** The fields that a thread has both alone and inside a candidate. */
+export const buildThreadState = overrides => ({
+  openedBy: 'interest',
+  lastActivityAt: new Date().toISOString(),
+  lastMessage: null,
+  lastSequence: 0,
+  unreadCount: 0,
+  peerReadSequence: 0,
+  blocked: false,
+  closed: false,
+  ...overrides,
+});

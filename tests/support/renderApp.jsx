@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, render, screen } from '@testing-library/react-native';
+import { focusManager } from '@tanstack/react-query';
+import { act, render } from '@testing-library/react-native';
 import axios from 'axios';
 import App from '../../App';
 import createRuntime from '../../runtime';
@@ -8,7 +9,7 @@ import { httpClient } from '../../services/httpClient';
 import { queryClient } from '../../services/queryClient';
 import createFakeAdapters from './createFakeAdapters';
 import createFakeServer from './createFakeServer';
-import { buildAccount } from './factories';
+import { buildAccount, buildPoints } from './factories';
 import { getLatestSocket } from './fakeSocket';
 
 const API_URL = 'https://api.example.com';
@@ -17,13 +18,7 @@ const EMPTY_REPLIES = {
   'GET /health': { database: 'ok', redis: 'ok' },
   'GET /fairs': { fairs: [] },
   'GET /reservations': { reservations: [] },
-  'GET /points': {
-    balance: 0,
-    cardsDue: 0,
-    maxGiftCards: null,
-    entries: [],
-    nextCursor: null,
-  },
+  'GET /points': buildPoints(),
   'GET /bookmarks': { bookmarks: [] },
   'GET /interviews': { interviews: [] },
   'GET /threads': { threads: [], nextCursor: null },
@@ -36,6 +31,7 @@ const EMPTY_REPLIES = {
 afterEach(async () => {
   queryClient.clear();
   reportReachable();
+  focusManager.setFocused(undefined);
   await AsyncStorage.clear();
 });
 
@@ -69,8 +65,4 @@ export default async function renderApp({
   render(<App runtime={runtime} />);
   await act(() => runtime.ready);
   return { server, adapters, store: runtime.store, socket: getLatestSocket() };
-}
-
-export function queryCamera() {
-  return screen.queryByTestId('camera', { includeHiddenElements: true });
 }

@@ -1,26 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { act } from '@testing-library/react-native';
-import { addDays } from 'date-fns/addDays';
-import { getJapanDate, toJapanTime } from '../../utils/japanTime';
-import { openTab } from './accountSteps';
+import { addHours } from 'date-fns/addHours';
+import { getJapanDate } from '../../utils/japanTime';
 import { buildFair } from './factories';
 import renderApp from './renderApp';
+import { emitServerEvent } from './steps';
 
 export const buildScheduledFair = (dayCount, overrides) =>
   buildFair({
-    date: getJapanDate(addDays(toJapanTime(), dayCount).getTime()),
+    date: getJapanDate(addHours(Date.now(), dayCount * 24)),
     status: 'scheduled',
     ...overrides,
   });
-
-export const buildPoints = overrides => ({
-  balance: 0,
-  cardsDue: 0,
-  maxGiftCards: null,
-  entries: [],
-  nextCursor: null,
-  ...overrides,
-});
 
 export const buildPointEntry = overrides => ({
   id: randomUUID(),
@@ -34,7 +24,7 @@ export const buildPointEntry = overrides => ({
 });
 
 /** Opens a seeker's Fairs tab. Every fair has `exhibits` once it is published. */
-export async function renderSeeker({
+export function renderSeeker({
   fairs = [],
   reservations = [],
   exhibits = [],
@@ -49,7 +39,7 @@ export async function renderSeeker({
       publishAt: fair.exhibitorsPublishAt,
     },
   ]);
-  const app = await renderApp({
+  return renderApp({
     ...options,
     replies: {
       'GET /fairs': { fairs },
@@ -58,8 +48,6 @@ export async function renderSeeker({
       ...replies,
     },
   });
-  await openTab('Fairs');
-  return app;
 }
 
 /** Makes the fake server hold `reservation` as the seeker's only one. */
@@ -74,5 +62,5 @@ export function emitTicketUpdate({ server, socket }, reservation) {
   storeReservation(server, reservation);
   const { fair, ticketToken, ticketNumber, walkIn, createdAt, ...ticketState } =
     reservation;
-  return act(async () => socket.emit('ticket:update', ticketState));
+  return emitServerEvent(socket, 'ticket:update', ticketState);
 }

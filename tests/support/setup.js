@@ -1,10 +1,20 @@
 import 'react-native-gesture-handler/jestSetup';
-import { notifyManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { configure } from '@testing-library/react-native';
 
-configure({ asyncUtilTimeout: 10000 });
-// Query results reach components from a timer, outside any test step.
-notifyManager.setNotifyFunction(act);
+// The clock is fake: it starts at NOW, and moves only inside `act`, as a test
+// waits. No timer therefore renders between steps or outlives its test.
+const NOW = new Date('2026-01-16T10:41:00+09:00');
+
+jest.useFakeTimers({ now: NOW });
+beforeEach(() => jest.setSystemTime(NOW));
+afterEach(() => jest.clearAllTimers());
+// On the fake clock. It covers the app's retry and throttle intervals.
+configure({ asyncUtilTimeout: 5000 });
+
+// A logged error, such as React's warning about `act`, fails its test.
+const errorLog = jest.spyOn(console, 'error');
+beforeEach(() => errorLog.mockClear());
+afterEach(() => expect(errorLog).not.toHaveBeenCalled());
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),

@@ -1,3 +1,0 @@
-export default function createFakeFiles() {
-  return { shareCsv: jest.fn(), deleteExports: jest.fn() };
-}
