@@ -8,7 +8,11 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
-import { renderPaperIcon, ToastHost } from './components/common';
+import {
+  OverlayBackground,
+  renderPaperIcon,
+  ToastHost,
+} from './components/common';
 import { RenderErrorBoundary } from './components/Recovery';
 import { navigationTheme, paperTheme } from './constants/libraryThemes';
 import { AdaptersContext } from './hooks/useAdapters';
@@ -46,10 +50,12 @@ export default function App({ runtime, children }) {
                   documentTitle={{ enabled: false }}
                 >
                   <PaperProvider theme={paperTheme} settings={paperSettings}>
-                    <RenderErrorBoundary>
-                      <RootNavigator />
-                    </RenderErrorBoundary>
-                    {children}
+                    <OverlayBackground>
+                      <RenderErrorBoundary>
+                        <RootNavigator />
+                      </RenderErrorBoundary>
+                      {children}
+                    </OverlayBackground>
                   </PaperProvider>
                 </NavigationContainer>
                 <ToastHost />

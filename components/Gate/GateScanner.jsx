@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSleepPrevention } from '../../hooks/display';
-import useAnnouncement from '../../hooks/useAnnouncement';
 import useGateDesk from '../../hooks/useGateDesk';
 import useIsOnline from '../../hooks/useIsOnline';
 import { hasPendingAttempt } from '../../utils/scanAttempts';
@@ -17,7 +16,6 @@ export default function GateScanner({ fair }) {
   const desk = useGateDesk(fair.id);
   const isOnline = useIsOnline();
   useSleepPrevention();
-  useAnnouncement(!isOnline && t('gate.offlineBanner'));
 
   const isExit = mode === 'exit';
   // Check-ins may overlap. Exits go one at a time, since each needs the sheet.

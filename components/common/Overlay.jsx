@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
+import { OverlayCountContext } from './OverlayBackground';
 
 const contentStyle = { flexShrink: 1, shadowOpacity: 0 };
 
@@ -13,10 +14,17 @@ const contentStyle = { flexShrink: 1, shadowOpacity: 0 };
 export default function Overlay({ onDismiss, style, children }) {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
+  const setOverlayCount = useContext(OverlayCountContext);
 
   useEffect(() => {
     Keyboard.dismiss();
   }, []);
+
+  useEffect(() => {
+    if (!isFocused) return undefined;
+    setOverlayCount(count => count + 1);
+    return () => setOverlayCount(count => count - 1);
+  }, [isFocused, setOverlayCount]);
 
   if (!isFocused) return null;
   return (

@@ -5,6 +5,7 @@ export default function ProgressBar({ progress, label, dark }) {
   const percent = Math.round(progress * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}
