@@ -8,6 +8,7 @@ import {
   StackHeader,
 } from '../components/common';
 import { ProfileForm } from '../components/Profile';
+import useAndroidBack from '../hooks/useAndroidBack';
 import useProfileForm from '../hooks/useProfileForm';
 import { profileSetupPostponed } from '../redux/preferencesSlice';
 
@@ -18,6 +19,7 @@ export default function ProfileSetupScreen() {
   const form = useProfileForm(null);
   const [isConfirming, setIsConfirming] = useState(false);
   const postponeSetup = () => dispatch(profileSetupPostponed());
+  useAndroidBack(() => setIsConfirming(true), { enabled: form.formik.dirty });
 
   // The negative margin offsets the button's padding, to keep the title centred.
   const laterButton = (

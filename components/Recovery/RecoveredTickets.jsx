@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFullBrightness, useSleepPrevention } from '../../hooks/display';
+import useAndroidBack from '../../hooks/useAndroidBack';
 import { AppButton, Screen, ScrollContent } from '../common';
 import { TicketCard } from '../Ticket';
 
@@ -8,6 +9,7 @@ export default function RecoveredTickets({ tickets, onClose }) {
   const { t } = useTranslation();
   useFullBrightness();
   useSleepPrevention();
+  useAndroidBack(onClose);
 
   return (
     <Screen dark offlineText={t('ticket.offline')}>

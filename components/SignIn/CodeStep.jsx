@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useRequestCodeMutation, useSignInMutation } from '../../hooks/account';
+import useAndroidBack from '../../hooks/useAndroidBack';
 import useCountdown from '../../hooks/useCountdown';
 import { extractCodeDigits, SIGN_IN_CODE_LENGTH } from '../../utils/signIn';
 import {
@@ -23,6 +24,7 @@ export default function CodeStep({ email, onChangeAddress }) {
   const countdown = useCountdown(RESEND_DELAY_SECONDS);
   const requestCode = useRequestCodeMutation();
   const signIn = useSignInMutation();
+  useAndroidBack(onChangeAddress);
   const code = extractCodeDigits(text);
   const isComplete = code.length === SIGN_IN_CODE_LENGTH;
 
