@@ -14,6 +14,7 @@ module.exports = defineConfig({
   expect: { timeout: 15000 },
   workers: '50%',
   forbidOnly: Boolean(process.env.CI),
+  retries: process.env.CI ? 2 : 0,
   reporter: 'list',
   use: {
     actionTimeout: 15000,
