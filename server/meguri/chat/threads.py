@@ -151,12 +151,15 @@ def unblock_thread(actor: Actor, thread_id: UUID) -> Thread:
 
 def report_thread(actor: Actor, thread_id: UUID, fields: ReportRequest) -> None:
     thread = lock_thread(actor, thread_id)
-    open_report_count = db.session.execute(
-        select(func.count())
-        .select_from(ThreadReport)
-        .filter_by(thread_id=thread.id, reporter_id=actor.user_id, resolved_at=None)
-    ).scalar_one()
-    if open_report_count >= MAX_OPEN_REPORTS:
+    open_reports = db.session.execute(
+        select(ThreadReport.reason, ThreadReport.comment).filter_by(
+            thread_id=thread.id, reporter_id=actor.user_id, resolved_at=None
+        )
+    ).all()
+    # An identical report is a retry after a lost response.
+    if (fields.reason, fields.comment) in open_reports:
+        return
+    if len(open_reports) >= MAX_OPEN_REPORTS:
         raise ApiError(ErrorCode.RATE_LIMITED, "Too many open reports on this thread.")
     db.session.add(
         ThreadReport(thread_id=thread.id, reporter_id=actor.user_id, **dict(fields))

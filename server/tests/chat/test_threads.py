@@ -17,8 +17,8 @@ def express_interest(seeker, company):
     return seeker.post(f"/companies/{company.id}/interest")
 
 
-def report_thread(client, thread):
-    body = {"reason": "spam", "comment": "勧誘"}
+def report_thread(client, thread, comment="勧誘"):
+    body = {"reason": "spam", "comment": comment}
     return client.post(f"/threads/{thread.id}/reports", json=body)
 
 
@@ -74,7 +74,13 @@ def test_either_side_can_report(request, thread, role):
     assert reports.all() == [(reporter.user.id, "spam", "勧誘")]
 
 
+def test_a_repeated_report_is_stored_once(seeker, thread):
+    get_body(report_thread(seeker, thread))
+    get_body(report_thread(seeker, thread))
+    assert execute_sql("SELECT count(*) FROM thread_reports").scalar() == 1
+
+
 def test_open_reports_are_limited(seeker, thread):
-    for _ in range(10):
-        get_body(report_thread(seeker, thread))
+    for index in range(10):
+        get_body(report_thread(seeker, thread, comment=str(index)))
     assert_error(report_thread(seeker, thread), "rate_limited", 429)
