@@ -1,19 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useAccountQuery } from '../../hooks/account';
 import { useFullBrightness, useSleepPrevention } from '../../hooks/display';
+import useIsShortDisplay from '../../hooks/useIsShortDisplay';
 import { formatDate, joinDetails } from '../../utils/formatting';
 import { AppText, HeaderCard, QrCode } from '../common';
-
-// Below this height, wrapped titles would push the code out of view.
-const MIN_HEIGHT_FOR_WRAPPING = 700;
 
 export default function CodeCard({ boothCode }) {
   const { t } = useTranslation();
   const { data: account } = useAccountQuery();
   const { boothNo, code, fair, validOn } = boothCode;
-  const { height } = useWindowDimensions();
-  const lineCount = height < MIN_HEIGHT_FOR_WRAPPING ? 1 : 2;
+  // Wrapped titles would push the code out of view.
+  const lineCount = useIsShortDisplay() ? 1 : 2;
   useFullBrightness();
   useSleepPrevention();
 

@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { formatHours, joinDetails } from '../../utils/formatting';
 import { formatStaffFairTitle } from '../../utils/gateTexts';
-import { AppText, Card, HeaderCard, Icon, SeriesBadge } from '../common';
+import { AppText, FairOptionCard, HeaderCard } from '../common';
 
 export default function FairChoice({ fairs, onChoose }) {
   const { t } = useTranslation();
@@ -22,20 +20,12 @@ export default function FairChoice({ fairs, onChoose }) {
         </AppText>
       </HeaderCard>
       {fairs.map(fair => (
-        <Card
+        <FairOptionCard
           key={fair.id}
-          className="flex-row items-center gap-3"
-          onPress={() => onChoose(fair.id)}
-        >
-          <View className="flex-1 items-start gap-1">
-            <SeriesBadge series={fair.series} />
-            <AppText variant="rowTitle">{formatStaffFairTitle(fair)}</AppText>
-            <AppText variant="secondary" color="textMuted">
-              {joinDetails(formatHours(fair), fair.venueName)}
-            </AppText>
-          </View>
-          <Icon name="chevron-forward" size={18} color="textMuted" />
-        </Card>
+          fair={fair}
+          title={formatStaffFairTitle(fair)}
+          onChoose={onChoose}
+        />
       ))}
     </>
   );

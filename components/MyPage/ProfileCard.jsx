@@ -27,7 +27,11 @@ export default function ProfileCard({ account: { id, profile }, onEdit }) {
           >
             {name}
           </AppText>
-          <AppText variant="secondary" color="textMutedInverse">
+          <AppText
+            variant="secondary"
+            color="textMutedInverse"
+            numberOfLines={2}
+          >
             {profile.kana}
           </AppText>
         </View>

@@ -26,7 +26,7 @@ function describeRecord({ mode, refusalCode, undone, visitor }, t) {
     : {
         tone: 'success',
         icon: 'checkmark',
-        result: t('ticketStatuses.checked_in'),
+        result: t('gate.accepted.check_in'),
       };
 }
 

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import useIsShortDisplay from '../../hooks/useIsShortDisplay';
 import { AppText, HeaderCard } from '../common';
-
-const TALL_DISPLAY_HEIGHT = 700;
 
 export default function BrandCard() {
   const { t } = useTranslation();
-  const isTall = useWindowDimensions().height >= TALL_DISPLAY_HEIGHT;
+  const isTall = !useIsShortDisplay();
 
   return (
     <HeaderCard

@@ -1,10 +1,7 @@
 import { useRef } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import {
-  useSafeAreaFrame,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../constants/theme';
 import Appear from './Appear';
 import AppText from './AppText';
@@ -33,7 +30,7 @@ export default function Sheet({
   const keyboardHeight = useKeyboardState(state => state.height);
   const scrollRef = useRef(null);
   // On iOS, Paper's Modal wraps its content in a view that does not shrink.
-  const maxHeight = useSafeAreaFrame().height - insets.top - TOP_MARGIN;
+  const maxHeight = useWindowDimensions().height - insets.top - TOP_MARGIN;
 
   function scrollToInput() {
     if (endsWithInput && keyboardHeight > 0) scrollRef.current.scrollToEnd();

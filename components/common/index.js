@@ -10,6 +10,7 @@ export { default as ChipBar } from './ChipBar';
 export { default as ConfirmSheet } from './ConfirmSheet';
 export { default as DetailRows } from './DetailRows';
 export { default as ErrorCallout } from './ErrorCallout';
+export { default as FairOptionCard } from './FairOptionCard';
 export { default as FieldFrame } from './FieldFrame';
 export { default as FilterChip } from './FilterChip';
 export { default as Footer } from './Footer';

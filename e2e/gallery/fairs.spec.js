@@ -214,7 +214,7 @@ defineGallery('fairs and points without data', async fixtures => {
   await captureTabs(
     phone,
     'error',
-    getText(phone, texts.common.loadFailedTitle),
+    phone.getByRole('heading', { name: texts.common.loadFailedTitle }),
   );
   await setAirplaneMode(phone, true);
   await captureTabs(

@@ -83,6 +83,7 @@ defineGallery(
     const summaryField = getField(phone, texts.profileFields.summary);
     await summaryField.fill(`${LONG_SUMMARY}${'。'.repeat(12)}`);
     await getButton(phone, texts.common.save).click();
+    await phone.getByRole('alert').last().scrollIntoViewIfNeeded();
     await capture(phone, 'profile-edit-summary-limit');
 
     await summaryField.fill(LONG_SUMMARY.slice(0, 40));

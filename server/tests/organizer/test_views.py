@@ -10,6 +10,7 @@ from tests.support.api import (
     scan_ticket,
     undo_scan,
 )
+from tests.support.database import execute_sql
 
 
 @pytest.fixture
@@ -73,6 +74,27 @@ def test_gift_cards_reconcile_with_points(run_guide, fair, fair_staff, exit_visi
     exit_visitor(500)
 
     assert run_guide("Gift cards per fair", fair_id=fair.id) == ["3|2|1|1500"]
+
+
+def test_only_visitors_with_pending_cards_are_owed(
+    run_guide, fair, fair_staff, exit_visitor
+):
+    hand_over_cards(fair_staff, exit_visitor(1150))
+    pending_exit = exit_visitor(500)
+
+    rows = run_guide("Cards still owed", fair_id=fair.id)
+
+    assert [row.split("|")[0] for row in rows] == [pending_exit["ticketNumber"]]
+
+
+def test_late_handover_settles_pending_cards(run_guide, fair, exit_visitor):
+    factories.FairStaffFactory(email="gate@example.com")
+    exit_visitor(1150)
+    execute_sql("UPDATE reservations SET ticket_number = '482913'")
+
+    rows = run_guide("Record a late handover", "Gift cards per fair", fair_id=fair.id)
+
+    assert rows == ["2|2|0|1000"]
 
 
 def test_undone_exit_leaves_no_cards_due(run_guide, fair, fair_staff, exit_visitor):
