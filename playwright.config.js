@@ -20,7 +20,13 @@ module.exports = defineConfig({
     actionTimeout: 15000,
     launchOptions: {
       executablePath: executablePath || undefined,
-      args: ['--disable-gpu', '--disable-quic'],
+      args: [
+        '--disable-gpu',
+        '--disable-quic',
+        // Tests serve the page themselves, so Chromium takes it for a public site,
+        // and can refuse its requests to a loopback API.
+        '--ip-address-space-overrides=127.0.0.1:0=public',
+      ],
     },
   },
   projects: [

@@ -45,7 +45,7 @@ export default async function launchPhone(
     // Far from Japan, so that any use of the phone's zone shows.
     timezoneId: 'America/Los_Angeles',
     reducedMotion: 'reduce',
-    permissions: ['local-network-access', ...(camera ? ['camera'] : [])],
+    permissions: camera ? ['camera'] : [],
     storageState: user ? buildStorageState(backend.appUrl, user) : undefined,
   });
   await installApp(context, backend.appUrl);
