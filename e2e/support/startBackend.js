@@ -82,12 +82,19 @@ export default async function startBackend() {
     .toString()
     .trim();
   const runPython = (...args) => execFileSync(python, args, options);
-  const startModule = (...args) =>
-    spawn(python, ['-m', ...args], {
+
+  function startModule(...args) {
+    const child = spawn(python, ['-m', ...args], {
       ...options,
       detached: true,
       stdio: process.env.E2E_SERVER_LOGS ? 'inherit' : 'ignore',
     });
+    // An interrupted run skips `stop`.
+    const stopChild = () => stopProcess(child);
+    process.once('exit', stopChild);
+    child.once('exit', () => process.off('exit', stopChild));
+    return child;
+  }
 
   let api;
   async function startApi() {
