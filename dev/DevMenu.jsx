@@ -10,7 +10,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: 0,
     top: '45%',
-    paddingVertical: 14,
+    paddingVertical: 6,
     paddingHorizontal: 4,
     borderTopRightRadius: 8,
     borderBottomRightRadius: 8,
@@ -31,7 +31,7 @@ export default function DevMenu() {
         onPress={() => setIsOpen(true)}
       >
         <AppText variant="tabLabel" color="surface">
-          DEV
+          {'D\nE\nV'}
         </AppText>
       </Touchable>
       {isOpen && (

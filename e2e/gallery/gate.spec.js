@@ -11,6 +11,7 @@ import {
   showTicket,
 } from '../support/gateDesk';
 import { getButton, getText, openTab } from '../support/locators';
+import { failRequests } from '../support/network';
 
 const CONTENT = {
   en: {
