@@ -9,7 +9,16 @@ from typing import Any
 from uuid import UUID
 
 from flask import current_app
-from sqlalchemy import Text, and_, bindparam, cast
+from sqlalchemy import (
+    ColumnElement,
+    SQLColumnExpression,
+    Text,
+    and_,
+    bindparam,
+    cast,
+    func,
+    select,
+)
 
 from meguri.auth.models import Role, User, UserSession
 from meguri.auth.sessions import LIVE_SESSIONS
@@ -28,7 +37,6 @@ IS_COMPANY_STAFF = and_(
 )
 USER_ROOMS = ROOMS.where(IS_USER)
 COMPANY_ROOMS = ROOMS.where(IS_COMPANY_STAFF)
-TICKET_ROOMS = ROOMS.where(IS_USER | (User.role == Role.FAIR_STAFF))
 THREAD_ROOMS = ROOMS.add_columns(IS_USER).where(IS_USER | IS_COMPANY_STAFF)
 
 
@@ -40,9 +48,17 @@ def list_company_rooms(company_id: UUID) -> list[str]:
     return list(execute_core(COMPANY_ROOMS, company_id=company_id).scalars())
 
 
+def select_ticket_rooms(user_id: SQLColumnExpression[UUID]) -> ColumnElement[Any]:
+    """Select the rooms of the ticket's holder and of all fair staff, as an array."""
+    rooms = ROOMS.where((User.id == user_id) | (User.role == Role.FAIR_STAFF))
+    return func.array(rooms.correlate_except(User, UserSession).scalar_subquery())
+
+
+TICKET_ROOMS = select(select_ticket_rooms(bindparam("user_id")))
+
+
 def list_ticket_rooms(user_id: UUID) -> list[str]:
-    """List the rooms of the ticket's holder and of all fair staff."""
-    return list(execute_core(TICKET_ROOMS, user_id=user_id).scalars())
+    return list(execute_core(TICKET_ROOMS, user_id=user_id).scalar_one())
 
 
 def list_thread_rooms(user_id: UUID, company_id: UUID) -> tuple[list[str], list[str]]:

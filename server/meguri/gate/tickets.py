@@ -5,6 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import Row, Select, bindparam, select, update
 
+from meguri.auth.live_events import select_ticket_rooms
 from meguri.auth.models import User
 from meguri.auth.operations import lock_user_rows
 from meguri.database import execute_core
@@ -50,6 +51,7 @@ TICKET_BY_ID = VISITORS.where(HAS_ID).add_columns(
     Fair.status.label("fair_status"),
     Fair.max_gift_cards,
     select_balance(Reservation.user_id).label("balance"),
+    select_ticket_rooms(Reservation.user_id).label("rooms"),
 )
 UPDATE_TICKET = update(Reservation).where(HAS_ID)
 
@@ -85,7 +87,7 @@ def lock_ticket_by_token(scanned_text: str) -> Ticket | None:
 
 def publish_visitor(ticket: Ticket, **changes: object) -> Visitor:
     visitor = ticket._asdict() | changes
-    publish_ticket_state(ticket.user_id, {**visitor, "id": ticket.reservation_id})
+    publish_ticket_state({**visitor, "id": ticket.reservation_id}, ticket.rooms)
     return visitor
 
 

@@ -17,13 +17,12 @@ from meguri.reservations.schemas import ReservationRequest, TicketStateResponse
 MAX_TICKET_NUMBER_ATTEMPTS = 20
 
 
-def publish_ticket_state(user_id: UUID, state: object) -> None:
-    payload = TicketStateResponse.serialize(state)
-    publish_event("ticket:update", payload, list_ticket_rooms(user_id))
+def publish_ticket_state(state: object, rooms: list[str]) -> None:
+    publish_event("ticket:update", TicketStateResponse.serialize(state), rooms)
 
 
 def publish_ticket_update(reservation: Reservation) -> None:
-    publish_ticket_state(reservation.user_id, reservation)
+    publish_ticket_state(reservation, list_ticket_rooms(reservation.user_id))
 
 
 def list_reservations(user_id: UUID) -> list[Reservation]:
